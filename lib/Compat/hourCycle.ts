@@ -1,0 +1,1 @@
+export {uses24HourClock} from 'react-native-localize';

@@ -1,0 +1,89 @@
+import {AppRegistry, Platform} from 'react-native';
+import {
+  EventType,
+  type Event,
+  type Notification,
+} from 'react-native-notify-kit';
+import type notifyKit from 'react-native-notify-kit';
+import {
+  REMINDER_KINDS,
+  type ReminderKind,
+  type Reminders,
+  type ReminderSystem,
+} from '../../types/reminders';
+import type {Clock} from '../../types/time';
+import {host} from './host';
+
+export type Kit = typeof notifyKit;
+
+/** DeviceChangeReceiver.kt starts the task by this name. */
+const DEVICE_CHANGE_TASK = 'DeviceChanged';
+// One tap can be reported both as an event and as the initial notification.
+const SAME_TAP_MS = 10_000;
+
+function kindOf(
+  notification: Notification | undefined,
+): ReminderKind | undefined {
+  return REMINDER_KINDS.find(kind => kind === notification?.data?.kind);
+}
+
+/** Registers every handler at once. Events arrive asynchronously, so listeners added straight after miss none. */
+export function listenForReminderEvents(
+  kit: Kit,
+  clock: Clock,
+): Pick<Reminders, 'onOpen'> & Pick<ReminderSystem, 'onWake'> {
+  const isAndroid = Platform.OS === 'android';
+  let open: Parameters<Reminders['onOpen']>[0] | undefined;
+  let wake: Parameters<ReminderSystem['onWake']>[0] | undefined;
+  let lastTap: {kind: ReminderKind; at: number} | undefined;
+
+  function tapped(kind: ReminderKind | undefined): void {
+    const at = clock.now();
+    if (
+      kind &&
+      !(lastTap?.kind === kind && Math.abs(at - lastTap.at) < SAME_TAP_MS)
+    ) {
+      lastTap = {kind, at};
+      open?.({kind});
+    }
+  }
+
+  // Every create emits an event too, so only these few may lead to a run.
+  async function handle({type, detail}: Event): Promise<void> {
+    const kind = kindOf(detail.notification);
+    if (type === EventType.PRESS) {
+      tapped(kind);
+    } else if (type === EventType.DELIVERED && kind && isAndroid) {
+      await wake?.({type: 'delivered', kind});
+    } else if (
+      type === EventType.APP_BLOCKED ||
+      type === EventType.CHANNEL_BLOCKED
+    ) {
+      await wake?.({type: 'accessChanged'});
+    }
+  }
+
+  kit.onBackgroundEvent(handle);
+  kit.onForegroundEvent(handle);
+  if (isAndroid) {
+    AppRegistry.registerHeadlessTask(
+      DEVICE_CHANGE_TASK,
+      () => async () => wake?.({type: 'deviceChanged'}),
+    );
+  }
+  // Asked once per process: later it would hand back a tap that an event has already reported.
+  kit.getInitialNotification().then(
+    // With no press action it is an old tap, replayed when the app is reopened from recents.
+    initial => tapped(initial?.pressAction && kindOf(initial.notification)),
+    error => host.logError('Reading the opening tap failed', error),
+  );
+
+  return {
+    onOpen(listener) {
+      open = listener;
+    },
+    onWake(listener) {
+      wake = listener;
+    },
+  };
+}

@@ -1,0 +1,50 @@
+import {
+  AccessibilityInfo,
+  Platform,
+  type TextProps,
+  type TextStyle,
+  type View,
+  type ViewProps,
+} from 'react-native';
+import type {Language} from '../../types/records';
+
+/** What drawing and accessibility need that differs between a phone and a browser. */
+export interface Surface {
+  useNativeDriver: boolean;
+  /** A size that follows the user's text size, with Korean wrapping between words. */
+  textStyle(size: number): TextStyle;
+  textProps(text: string): TextProps;
+  /** Puts a view out of reach while a layer lies over it. */
+  coveredProps(covered: boolean): ViewProps;
+  moveFocusTo(view: View): void;
+  /** Speaks a change that `aria-live` leaves unspoken. */
+  announce(text: string): void;
+  declareLanguage?(language: Language, title: string): void;
+}
+
+const WORD_JOINER = '\u2060';
+
+export const surface: Surface = {
+  useNativeDriver: true,
+  textStyle: fontSize => ({fontSize}),
+  textProps(text) {
+    if (Platform.OS === 'ios') {
+      return {children: text, lineBreakStrategyIOS: 'hangul-word'};
+    }
+    // Android breaks between any two syllables unless they are joined.
+    const joined = text.replace(
+      /[가-힣\d](?=[가-힣])|[가-힣](?=\d)/g,
+      `$&${WORD_JOINER}`,
+    );
+    return joined === text
+      ? {children: text}
+      : {children: joined, 'aria-label': text};
+  },
+  coveredProps: covered => ({'aria-hidden': covered}),
+  moveFocusTo: view => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
+  announce(text) {
+    if (Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibility(text);
+    }
+  },
+};

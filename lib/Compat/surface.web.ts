@@ -1,0 +1,31 @@
+import type {TextStyle, ViewProps} from 'react-native';
+import type {Surface} from './surface';
+
+const DEFAULT_REM_PX = 16;
+
+export const surface: Surface = {
+  useNativeDriver: false,
+  textStyle: size =>
+    ({
+      fontSize: `${size / DEFAULT_REM_PX}rem`,
+      wordBreak: 'keep-all',
+      overflowWrap: 'anywhere',
+    } as unknown as TextStyle),
+  textProps: text => ({children: text}),
+  coveredProps: covered =>
+    ({inert: covered, 'aria-hidden': covered} as ViewProps),
+  moveFocusTo(view) {
+    const element = view as unknown as HTMLElement;
+    if (!element.contains(document.activeElement)) {
+      element.tabIndex = -1;
+      element.style.outline = 'none';
+      element.focus({preventScroll: true});
+    }
+  },
+  // Browsers honour `aria-live`.
+  announce: () => undefined,
+  declareLanguage(language, title) {
+    document.documentElement.lang = language;
+    document.title = title;
+  },
+};

@@ -1,0 +1,90 @@
+// Records are stored oldest first and the wanted one is nearly always recent,
+// so these search from the end.
+
+function lastIndexWhere<T>(
+  list: readonly T[],
+  matches: (item: T) => boolean,
+): number {
+  let index = list.length - 1;
+  while (index >= 0 && !matches(list[index])) {
+    index--;
+  }
+  return index;
+}
+
+export function findRecent<T>(
+  list: readonly T[],
+  matches: (item: T) => boolean,
+): T | undefined {
+  return list[lastIndexWhere(list, matches)];
+}
+
+export function findByIds<T extends {id: string}>(
+  list: readonly T[],
+  ids: readonly string[],
+): Map<string, T> {
+  const wanted = new Set(ids);
+  const found = new Map<string, T>();
+  for (
+    let index = list.length - 1;
+    index >= 0 && found.size < wanted.size;
+    index--
+  ) {
+    if (wanted.has(list[index].id)) {
+      found.set(list[index].id, list[index]);
+    }
+  }
+  return found;
+}
+
+export function differsFrom<T extends object>(
+  record: T,
+  patch: Partial<T>,
+): boolean {
+  return (Object.keys(patch) as (keyof T)[]).some(
+    field => record[field] !== patch[field],
+  );
+}
+
+/** Returns the same list when nothing changes, so that nothing is saved. */
+export function patchRecord<T extends object>(
+  list: readonly T[],
+  record: T,
+  patch: Partial<T>,
+): readonly T[] {
+  const index = list.lastIndexOf(record);
+  if (index < 0 || !differsFrom(record, patch)) {
+    return list;
+  }
+  const patched = list.slice();
+  patched[index] = {...record, ...patch};
+  return patched;
+}
+
+/** Returns the same list when nothing matches. */
+export function removeWhere<T>(
+  list: readonly T[],
+  matches: (item: T) => boolean,
+): readonly T[] {
+  const kept = list.filter(item => !matches(item));
+  return kept.length === list.length ? list : kept;
+}
+
+/** Returns the same list when there is nothing to add. */
+export function append<T>(
+  list: readonly T[],
+  added: readonly T[],
+): readonly T[] {
+  return added.length === 0 ? list : list.concat(added);
+}
+
+/** A stable ascending sort that works out each key once. */
+export function sortedBy<T>(
+  list: readonly T[],
+  keyOf: (item: T) => number,
+): T[] {
+  return list
+    .map(item => ({item, key: keyOf(item)}))
+    .sort((a, b) => a.key - b.key)
+    .map(({item}) => item);
+}

@@ -1,0 +1,54 @@
+import {UTCDateMini} from '@date-fns/utc/date/mini';
+import type {
+  Clock,
+  Day,
+  Instant,
+  Moment,
+  WallTime,
+  Zone,
+} from '../../types/time';
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+export const UTC: Zone = {offsetAt: () => 0};
+
+export function wallClockAt(
+  instant: Instant,
+  zone: Zone,
+): {day: Day; time: WallTime} {
+  const wall = new Date(
+    instant + zone.offsetAt(instant) * MINUTE_MS,
+  ).toISOString();
+  return {day: wall.slice(0, 10), time: wall.slice(11, 16)};
+}
+
+/** A skipped time moves forward by the gap; a repeated time is its first occurrence. */
+export function instantAt(day: Day, time: WallTime, zone: Zone): Instant {
+  const wall = Date.parse(`${day}T${time}:00Z`);
+  const offsetBefore = zone.offsetAt(wall - DAY_MS);
+  const offset =
+    [offsetBefore, zone.offsetAt(wall + DAY_MS)].find(
+      candidate => zone.offsetAt(wall - candidate * MINUTE_MS) === candidate,
+    ) ?? offsetBefore;
+  return wall - offset * MINUTE_MS;
+}
+
+/** A wall time as a UTC date, for pickers and formatters that take nothing else. */
+export function timeAsDate(time: WallTime): Date {
+  return new UTCDateMini(instantAt('2020-01-01', time, UTC));
+}
+
+export function readMoment(clock: Clock): Moment {
+  const now = clock.now();
+  const {day, time} = wallClockAt(now, clock);
+  return {
+    now,
+    stamp: new Date(now).toISOString(),
+    today: day,
+    time,
+    zoneId: clock.zoneId(),
+    offsetAt: instant => clock.offsetAt(instant),
+  };
+}

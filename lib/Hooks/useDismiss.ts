@@ -1,0 +1,16 @@
+import type {Layer} from '../../types/navigation';
+import {usePlanner} from './usePlanner';
+import {useWording} from './useWording';
+
+/** Closes a layer, asking first if that would lose what was entered. */
+export function useDismiss(kind: Layer['kind'], hasInput: boolean): () => void {
+  const {navigation} = usePlanner();
+  const {t} = useWording();
+  const close = (): void => navigation.close(kind);
+  const ask = (): void =>
+    navigation.ask({
+      title: t('discard.title'),
+      answers: [{label: t('discard.answer'), destructive: true, run: close}],
+    });
+  return hasInput ? ask : close;
+}

@@ -1,0 +1,18 @@
+import {createContext, useContext} from 'react';
+import {useStore} from 'zustand/react';
+import type {PlannerState} from '../../types/state';
+import type {Planner} from '../Services/plannerService';
+
+export const PlannerContext = createContext<Planner | undefined>(undefined);
+
+export function usePlanner(): Planner {
+  const planner = useContext(PlannerContext);
+  if (!planner) {
+    throw new Error('usePlanner needs a PlannerContext above it');
+  }
+  return planner;
+}
+
+export function usePlannerState<T>(select: (state: PlannerState) => T): T {
+  return useStore(usePlanner().state, select);
+}

@@ -1,0 +1,68 @@
+import type {Goal, Month, Records, Task} from '../../types/records';
+import type {Day, MonthId} from '../../types/time';
+import {findRecent, sortedBy} from '../Helpers/listHelper';
+import {
+  daysBetween,
+  firstDayOf,
+  lastDayOf,
+  monthOf,
+  shiftMonth,
+} from '../Helpers/localDayHelper';
+
+// An early start and a flight west can together put the month two days ahead.
+const DAYS_A_MONTH_MAY_LEAD = 2;
+
+export function activeMonth({
+  months,
+}: Pick<Records, 'months'>): Month | undefined {
+  return findRecent(months, month => month.status === 'active');
+}
+
+export function goalsOfMonth(
+  {goals}: Pick<Records, 'goals'>,
+  monthId: MonthId | undefined,
+): Goal[] {
+  return sortedBy(
+    goals.filter(goal => goal.monthId === monthId),
+    goal => goal.order,
+  );
+}
+
+export function activeGoals(records: Records): Goal[] {
+  return goalsOfMonth(records, activeMonth(records)?.id);
+}
+
+/** A test for open tasks that are loose or belong to the active month. */
+export function candidateTest(records: Records): (task: Task) => boolean {
+  const goalIds = new Set(activeGoals(records).map(goal => goal.id));
+  return task =>
+    task.status === 'open' &&
+    (task.goalId === null || goalIds.has(task.goalId));
+}
+
+export function isReviewDue(records: Records, today: Day): boolean {
+  const month = activeMonth(records);
+  return month !== undefined && month.id < monthOf(today);
+}
+
+export function canReviewEarly(records: Records, today: Day): boolean {
+  const month = activeMonth(records);
+  return month !== undefined && lastDayOf(month.id) === today;
+}
+
+/** The month that a review of `month` begins. Months spent away are skipped. */
+export function monthAfterReview(month: Month, today: Day): MonthId {
+  return month.id < monthOf(today) ? monthOf(today) : shiftMonth(month.id, 1);
+}
+
+export function isMonthAheadOfClock(records: Records, today: Day): boolean {
+  const month = activeMonth(records);
+  return (
+    month !== undefined &&
+    daysBetween(today, firstDayOf(month.id)) > DAYS_A_MONTH_MAY_LEAD
+  );
+}
+
+export function newMonth(id: MonthId, stamp: string): Month {
+  return {id, startedAt: stamp, reviewedAt: null, status: 'active'};
+}

@@ -1,0 +1,75 @@
+import type {Goal, Records, Task} from '../../types/records';
+import type {Moment} from '../../types/time';
+import {findRecent, patchRecord} from '../Helpers/listHelper';
+import {daysBetween} from '../Helpers/localDayHelper';
+import {wallClockAt} from '../Helpers/wallClockHelper';
+
+const IDLE_AFTER_DAYS = 3;
+
+export interface Progress {
+  done: number;
+  total: number;
+  percent: number;
+  complete: boolean;
+}
+
+export function progressOf(tasks: readonly Task[]): Progress {
+  const total = tasks.length;
+  const done = tasks.filter(task => task.status === 'done').length;
+  return {
+    done,
+    total,
+    // Multiplied first: 29 / 50 * 100 is 57.99… in floating point.
+    percent: total === 0 ? 0 : Math.floor((done * 100) / total),
+    complete: total > 0 && done === total,
+  };
+}
+
+export function goalProgress(tasks: readonly Task[], goalId: string): Progress {
+  return progressOf(tasks.filter(task => task.goalId === goalId));
+}
+
+export function idleDays(goal: Goal, moment: Moment): number {
+  const lastActive = wallClockAt(Date.parse(goal.lastActivityAt), moment).day;
+  return Math.max(0, daysBetween(lastActive, moment.today));
+}
+
+export function isIdle(goal: Goal, moment: Moment): boolean {
+  return idleDays(goal, moment) >= IDLE_AFTER_DAYS;
+}
+
+export function findGoal(
+  {goals}: Pick<Records, 'goals'>,
+  goalId: string | null,
+): Goal | undefined {
+  return goalId === null
+    ? undefined
+    : findRecent(goals, goal => goal.id === goalId);
+}
+
+export function carriedCopyOf(
+  records: Records,
+  goalId: string,
+): Goal | undefined {
+  return findRecent(records.goals, goal => goal.carriedFromGoalId === goalId);
+}
+
+/** Brings `reachedAt` into line with the tasks of each goal named. */
+export function settleGoals(
+  records: Records,
+  goalIds: readonly (string | null)[],
+  stamp: string,
+): Records {
+  let {goals} = records;
+  for (const goalId of new Set(goalIds)) {
+    const goal = findGoal(records, goalId);
+    // A carried goal has only done tasks left, but it was not reached.
+    if (goal && !carriedCopyOf(records, goal.id)) {
+      const {complete} = goalProgress(records.tasks, goal.id);
+      goals = patchRecord(goals, goal, {
+        reachedAt: complete ? goal.reachedAt ?? stamp : null,
+      });
+    }
+  }
+  return {...records, goals};
+}

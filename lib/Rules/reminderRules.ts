@@ -1,0 +1,107 @@
+import type {Settings} from '../../types/records';
+import type {LateAlarm, Reminder, ReminderKind} from '../../types/reminders';
+import type {Instant, Moment, MonthId, WallTime} from '../../types/time';
+import {
+  lastDayOf,
+  monthOf,
+  shiftDay,
+  shiftMonth,
+} from '../Helpers/localDayHelper';
+import {HOUR_MS, instantAt, wallClockAt} from '../Helpers/wallClockHelper';
+
+const MONTH_ENDS_AHEAD = 12;
+// Ids come from a fixed ring, so every id ever used can be cancelled whatever the clock did.
+// The spare place keeps a month end that has just fired, or is running late, from being replaced.
+const MONTH_END_RING = MONTH_ENDS_AHEAD + 1;
+/** A reminder held back for longer than this is no longer worth showing. */
+export const LATE_LIMIT_MS = 3 * HOUR_MS;
+
+export const TOGGLE_OF = {
+  evening: 'eveningReminder',
+  monthEnd: 'monthEndReminder',
+} as const satisfies Record<ReminderKind, keyof Settings>;
+
+export const REMINDER_IDS: Record<ReminderKind, readonly string[]> = {
+  evening: ['evening'],
+  monthEnd: Array.from(
+    {length: MONTH_END_RING},
+    (_, place) => `monthEnd-${place}`,
+  ),
+};
+
+function monthEndId(month: MonthId): string {
+  const [year, monthNumber] = month.split('-').map(Number);
+  return REMINDER_IDS.monthEnd[(year * 12 + monthNumber) % MONTH_END_RING];
+}
+
+// Both searches start a step back, since a skipped time can move past midnight.
+
+export function nextEvenings(
+  time: WallTime,
+  moment: Moment,
+  count: number,
+): Instant[] {
+  const instants: Instant[] = [];
+  for (
+    let day = shiftDay(moment.today, -1);
+    instants.length < count;
+    day = shiftDay(day, 1)
+  ) {
+    const at = instantAt(day, time, moment);
+    if (at > moment.now) {
+      instants.push(at);
+    }
+  }
+  return instants;
+}
+
+function nextMonthEnds(time: WallTime, moment: Moment): Reminder[] {
+  const reminders: Reminder[] = [];
+  for (
+    let month = monthOf(shiftDay(moment.today, -1));
+    reminders.length < MONTH_ENDS_AHEAD;
+    month = shiftMonth(month, 1)
+  ) {
+    const at = instantAt(lastDayOf(month), time, moment);
+    if (at > moment.now) {
+      reminders.push({
+        id: monthEndId(month),
+        kind: 'monthEnd',
+        at,
+        repeat: 'none',
+      });
+    }
+  }
+  return reminders;
+}
+
+/** What should be scheduled for a reminder that is on, soonest first. */
+export function wantedReminders(
+  kind: ReminderKind,
+  time: WallTime,
+  moment: Moment,
+  repeatsByTimeOfDay = false,
+): Reminder[] {
+  if (kind === 'monthEnd') {
+    return nextMonthEnds(time, moment);
+  }
+  const [next, following] = nextEvenings(time, moment, 2);
+  // Anchored on a day that skips 02:30, such a repeat would stay at 03:30 for good.
+  const at =
+    repeatsByTimeOfDay && wallClockAt(next, moment).time !== time
+      ? following
+      : next;
+  return [{id: REMINDER_IDS.evening[0], kind, at, repeat: 'daily'}];
+}
+
+/** Whether an alarm that is running late is one that the user still expects. */
+export function isStillOwed(
+  {at}: LateAlarm,
+  time: WallTime,
+  moment: Moment,
+): boolean {
+  return (
+    moment.now - at < LATE_LIMIT_MS &&
+    instantAt(wallClockAt(at, moment).day, time, moment) === at
+  );
+}

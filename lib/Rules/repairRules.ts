@@ -1,0 +1,53 @@
+import type {Month, Records} from '../../types/records';
+import type {Moment} from '../../types/time';
+import {firstDayOf, monthOf} from '../Helpers/localDayHelper';
+import {instantAt} from '../Helpers/wallClockHelper';
+import {newMonth} from './activeMonthRules';
+import {moveTasks} from './taskRules';
+
+/** Every goal's month exists, and exactly one month is active. */
+function repairedMonths(
+  {months, goals}: Records,
+  moment: Moment,
+): readonly Month[] {
+  const ids = new Set([
+    ...months.map(month => month.id),
+    ...goals.map(goal => goal.monthId),
+  ]);
+  if (
+    ids.size === months.length &&
+    months.filter(month => month.status === 'active').length === 1
+  ) {
+    return months;
+  }
+  const inOrder = ids.size > 0 ? [...ids].sort() : [monthOf(moment.today)];
+  return inOrder.map(id => ({
+    ...(months.find(month => month.id === id) ??
+      newMonth(
+        id,
+        new Date(instantAt(firstDayOf(id), '00:00', moment)).toISOString(),
+      )),
+    status: id === inOrder.at(-1) ? 'active' : 'closed',
+  }));
+}
+
+/** Makes the documents agree after one of them was lost. Sound documents keep their identity. */
+export function repairRecords(records: Records, moment: Moment): Records {
+  const {settings, months, goals, tasks} = records;
+  if (
+    !settings.onboarded &&
+    months.length + goals.length + tasks.length === 0
+  ) {
+    return records;
+  }
+  const goalIds = new Set<string | null>(goals.map(goal => goal.id));
+  return {
+    ...moveTasks(
+      records,
+      task => (goalIds.has(task.goalId) ? undefined : null),
+      moment.stamp,
+    ),
+    months: repairedMonths(records, moment),
+    settings: settings.onboarded ? settings : {...settings, onboarded: true},
+  };
+}

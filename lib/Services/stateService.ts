@@ -1,0 +1,66 @@
+import {createStore, type StoreApi} from 'zustand/vanilla';
+import type {Ports} from '../../types/ports';
+import {FRESH_RECORDS, type Records} from '../../types/records';
+import type {NoticeKind, PlannerState} from '../../types/state';
+import type {Moment, RuleContext} from '../../types/time';
+import {readMoment} from '../Helpers/wallClockHelper';
+
+export const FRESH_START = {
+  records: FRESH_RECORDS,
+  notices: {saveFailed: false, damaged: false, deleteFailed: false},
+  reminderReport: {evening: 'off', monthEnd: 'off', exact: true},
+  tab: 'today',
+  openGoalId: null,
+  layers: [],
+  celebration: null,
+} satisfies Partial<PlannerState>;
+
+export interface StateService extends StoreApi<PlannerState> {
+  /** Reads the clock afresh, and lets the screens know if the minute or the zone has changed. */
+  readClock(): Moment;
+  /** Applies a rule to the records, judged at this very moment. */
+  apply(rule: (records: Records, context: RuleContext) => Records): void;
+  setNotice(kind: NoticeKind, shown: boolean): void;
+}
+
+export function createStateService({
+  clock,
+  deviceLocale,
+  newId,
+}: Ports): StateService {
+  const store = createStore<PlannerState>(() => ({
+    ...FRESH_START,
+    phase: 'loading',
+    moment: readMoment(clock),
+    device: deviceLocale(),
+    adInFlight: false,
+  }));
+
+  function readClock(): Moment {
+    const moment = readMoment(clock);
+    const shown = store.getState().moment;
+    if (
+      moment.today !== shown.today ||
+      moment.time !== shown.time ||
+      moment.zoneId !== shown.zoneId
+    ) {
+      store.setState({moment});
+    }
+    return moment;
+  }
+
+  return {
+    ...store,
+    readClock,
+    apply(rule) {
+      const context = {...readClock(), newId};
+      store.setState({records: rule(store.getState().records, context)});
+    },
+    setNotice(kind, shown) {
+      const {notices} = store.getState();
+      if (notices[kind] !== shown) {
+        store.setState({notices: {...notices, [kind]: shown}});
+      }
+    },
+  };
+}

@@ -1,0 +1,116 @@
+import {StoreInUseError, type Ports} from '../../types/ports';
+import {
+  DOCUMENT_KEYS,
+  FRESH_RECORDS,
+  type DocumentKey,
+  type Records,
+  type Settings,
+} from '../../types/records';
+import {createTurns} from '../Helpers/turnHelper';
+import {readDocuments, readSettings} from '../Rules/documentRules';
+import {repairRecords} from '../Rules/repairRules';
+import {FRESH_START, type StateService} from './stateService';
+
+export interface StorageService {
+  load(): Promise<void>;
+  /** Writes whatever is unsaved, without waiting for a paint. */
+  flush(): Promise<void>;
+  /** Removes every key and returns to first launch. Rejects, changing nothing, if it cannot. */
+  erase(): Promise<void>;
+  /** For a run with no screen: the stored settings if they are whole. Never writes. */
+  peekSettings(): Promise<Settings | undefined>;
+}
+
+export function createStorageService(
+  {storage, host, newId}: Ports,
+  state: StateService,
+): StorageService {
+  const inTurn = createTurns();
+  /** What the store holds. A document is unsaved while the state has another reference. */
+  let saved: Partial<Records> = FRESH_RECORDS;
+  /** The raw text of damaged documents, written in the same transaction as their repair. */
+  let spares: Record<string, string> = {};
+
+  function unsavedKeys(): DocumentKey[] {
+    const {phase, records} = state.getState();
+    return phase === 'ready'
+      ? DOCUMENT_KEYS.filter(key => records[key] !== saved[key])
+      : [];
+  }
+
+  async function write(): Promise<void> {
+    const {records} = state.getState();
+    const keys = unsavedKeys();
+    if (keys.length === 0) {
+      return;
+    }
+    try {
+      await storage.setMany({
+        ...spares,
+        ...Object.fromEntries(
+          keys.map(key => [key, JSON.stringify(records[key])]),
+        ),
+      });
+      saved = records;
+      spares = {};
+      state.setNotice('saveFailed', false);
+    } catch (error) {
+      host.logError('Saving failed', error);
+      state.setNotice('saveFailed', true);
+    }
+  }
+
+  async function read(): Promise<void> {
+    const texts = await storage.getMany(DOCUMENT_KEYS);
+    const {records, damaged} = readDocuments(texts);
+    saved = {
+      ...records,
+      ...Object.fromEntries(damaged.map(key => [key, undefined])),
+    };
+    spares = Object.fromEntries(
+      damaged.map(key => [`damaged.${key}.${newId()}`, texts[key] ?? '']),
+    );
+    state.setNotice('damaged', damaged.length > 0);
+    state.setState({
+      phase: 'ready',
+      records: repairRecords(records, state.readClock()),
+    });
+  }
+
+  const flush = (): Promise<void> => inTurn(write);
+
+  state.subscribe(({records}, previous) => {
+    if (records !== previous.records && unsavedKeys().length > 0) {
+      host.afterPaint(flush);
+    }
+  });
+
+  return {
+    flush,
+    load: () =>
+      inTurn(async () => {
+        if (state.getState().phase === 'ready') {
+          return;
+        }
+        state.setState({phase: 'loading'});
+        await read().catch(error => {
+          host.logError('Loading failed', error);
+          state.setState({
+            phase: error instanceof StoreInUseError ? 'inUse' : 'unreadable',
+          });
+        });
+      }),
+    erase: () =>
+      inTurn(async () => {
+        await storage.clear();
+        saved = FRESH_RECORDS;
+        spares = {};
+        state.setState(FRESH_START);
+      }),
+    async peekSettings() {
+      const {settings: text} = await storage.getMany(['settings']);
+      const {value, intact} = readSettings(text ?? '');
+      return intact ? value : undefined;
+    },
+  };
+}

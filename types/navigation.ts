@@ -1,0 +1,22 @@
+import type {Goal, Task} from './records';
+import type {Day} from './time';
+
+export const TABS = ['today', 'goals', 'settings'] as const;
+export type Tab = (typeof TABS)[number];
+
+export interface Question {
+  title: string;
+  body?: string;
+  answers: {label: string; destructive?: boolean; run(): void}[];
+}
+
+/** What can lie over the tabs. At most one layer of each kind is open. */
+export type Layer =
+  | {kind: 'plan'; day: Day; movedFrom?: Day}
+  | {kind: 'addTask'}
+  | {kind: 'review'}
+  | {kind: 'taskEditor'; task?: Task; goalId: string | null}
+  | {kind: 'goalEditor'; goal?: Goal}
+  | {kind: 'question'; question: Question};
+
+export type LayerOf<Kind extends Layer['kind']> = Extract<Layer, {kind: Kind}>;

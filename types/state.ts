@@ -1,0 +1,23 @@
+import type {Layer, Tab} from './navigation';
+import type {DeviceLocale} from './ports';
+import type {Records} from './records';
+import type {ReminderReport} from './reminders';
+import type {Moment} from './time';
+
+export type NoticeKind = 'saveFailed' | 'damaged' | 'deleteFailed';
+
+export interface PlannerState {
+  phase: 'loading' | 'unreadable' | 'inUse' | 'ready';
+  records: Records;
+  /** The clock, to the minute. */
+  moment: Moment;
+  device: DeviceLocale;
+  notices: Record<NoticeKind, boolean>;
+  reminderReport: ReminderReport;
+  tab: Tab;
+  openGoalId: string | null;
+  layers: readonly Layer[];
+  celebration: 'day' | 'goal' | null;
+  /** A full-screen ad is loading or showing; layers wait until it has gone. */
+  adInFlight: boolean;
+}
