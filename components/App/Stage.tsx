@@ -1,0 +1,43 @@
+import type {ReactNode} from 'react';
+import {ActivityIndicator} from 'react-native';
+import {usePlanner, usePlannerState} from '../../lib/Hooks/usePlanner';
+import {useWording} from '../../lib/Hooks/useWording';
+import {layout} from '../../styles/layout';
+import {COLOURS} from '../../styles/theme';
+import {MonthSetupModal} from '../Modals/MonthSetupModal';
+import {TroubleScreen} from '../Screens/TroubleScreen';
+import {LayerHost} from './LayerHost';
+import {Tabs} from './Tabs';
+
+/** Chooses between loading, a failed read, first launch and the planner itself. */
+export function Stage(): ReactNode {
+  const {lifecycle} = usePlanner();
+  const {t} = useWording();
+  const phase = usePlannerState(state => state.phase);
+  const onboarded = usePlannerState(state => state.records.settings.onboarded);
+
+  if (phase === 'loading') {
+    return (
+      <ActivityIndicator
+        aria-label={t('trouble.loading')}
+        color={COLOURS.navy}
+        style={layout.fill}
+      />
+    );
+  }
+  if (phase !== 'ready') {
+    return (
+      <TroubleScreen
+        message={t(`trouble.${phase}`)}
+        wayOut={t('action.retry')}
+        onPress={lifecycle.load}
+      />
+    );
+  }
+  return (
+    <>
+      {onboarded ? <Tabs /> : <MonthSetupModal />}
+      <LayerHost />
+    </>
+  );
+}

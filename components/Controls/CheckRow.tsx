@@ -1,0 +1,42 @@
+import {faCheck} from '@fortawesome/free-solid-svg-icons/faCheck';
+import type {ReactNode} from 'react';
+import styled from 'styled-components/native';
+import type {ListRow} from '../../lib/Rules/dayListRules';
+import {COLOURS} from '../../styles/theme';
+import {Icon} from './Icon';
+import {PickSummary} from './PickSummary';
+import {TouchableRow} from './TouchableRow';
+
+interface CheckRowProps {
+  row: ListRow;
+  onToggle(itemId: string): void;
+}
+
+export function CheckRow({
+  row: {item, task, goal},
+  onToggle,
+}: CheckRowProps): ReactNode {
+  const checked = task.status === 'done';
+  return (
+    <TouchableRow
+      role="checkbox"
+      aria-checked={checked}
+      onPress={() => onToggle(item.id)}>
+      <Box $checked={checked}>
+        {checked && <Icon icon={faCheck} colour="surface" size={12} />}
+      </Box>
+      <PickSummary picked={{reason: item.reason, day: item.date, task, goal}} />
+    </TouchableRow>
+  );
+}
+
+const Box = styled.View<{$checked: boolean}>`
+  width: 20px;
+  height: 20px;
+  align-items: center;
+  justify-content: center;
+  border: 2px solid ${COLOURS.navy};
+  border-radius: 3px;
+  background-color: ${({$checked}) =>
+    $checked ? COLOURS.navy : COLOURS.surface};
+`;

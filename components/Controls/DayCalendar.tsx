@@ -1,0 +1,39 @@
+import type {ReactNode} from 'react';
+import {Calendar, LocaleConfig} from 'react-native-calendars';
+import {shiftMonth} from '../../lib/Helpers/localDayHelper';
+import {usePlannerState} from '../../lib/Hooks/usePlanner';
+import {useWording} from '../../lib/Hooks/useWording';
+import {GUTTER} from '../../styles/theme';
+import type {Day} from '../../types/time';
+import {CalendarDay} from './CalendarDay';
+import {CalendarHeader} from './CalendarHeader';
+
+interface DayCalendarProps {
+  value: Day | null;
+  onChoose(day: Day): void;
+}
+
+export function DayCalendar({value, onChoose}: DayCalendarProps): ReactNode {
+  const {dates} = useWording();
+  const today = usePlannerState(state => state.moment.today);
+  // The library announces each month to screen readers from these names.
+  LocaleConfig.locales[LocaleConfig.defaultLocale].monthNames = Array.from(
+    {length: 12},
+    (_, index) => dates.month(shiftMonth('2000-01', index), 'monthName'),
+  );
+  return (
+    <Calendar
+      initialDate={value ?? today}
+      markedDates={value === null ? undefined : {[value]: {selected: true}}}
+      hideExtraDays
+      customHeader={CalendarHeader}
+      dayComponent={CalendarDay}
+      onDayPress={({dateString}) => onChoose(dateString)}
+      theme={THEME}
+      style={FULL_WIDTH}
+    />
+  );
+}
+
+const THEME = {weekVerticalMargin: 0};
+const FULL_WIDTH = {marginHorizontal: -GUTTER, paddingLeft: 0, paddingRight: 0};

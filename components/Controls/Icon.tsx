@@ -1,0 +1,23 @@
+import type {IconDefinition} from '@fortawesome/fontawesome-svg-core';
+import {memo, type ReactNode} from 'react';
+import {View} from 'react-native';
+import {FontAwesomeIcon} from '../../lib/Compat/drawing';
+import {COLOURS, type Colour} from '../../styles/theme';
+
+interface IconProps {
+  icon: IconDefinition;
+  colour: Colour;
+  size?: number;
+}
+
+export const Icon = memo(function DecorativeIcon({
+  icon,
+  colour,
+  size = 18,
+}: IconProps): ReactNode {
+  return (
+    <View aria-hidden>
+      <FontAwesomeIcon icon={icon} size={size} color={COLOURS[colour]} />
+    </View>
+  );
+});

@@ -1,0 +1,24 @@
+import type {IconDefinition} from '@fortawesome/fontawesome-svg-core';
+import type {ReactNode} from 'react';
+import styled from 'styled-components/native';
+import {Icon} from './Icon';
+import {Touchable} from './Touchable';
+
+interface IconButtonProps {
+  icon: IconDefinition;
+  label: string;
+  onPress(): void;
+}
+
+export function IconButton({icon, label, onPress}: IconButtonProps): ReactNode {
+  return (
+    <Target aria-label={label} onPress={() => onPress()}>
+      <Icon icon={icon} colour="secondary" />
+    </Target>
+  );
+}
+
+const Target = styled(Touchable)`
+  align-items: center;
+  justify-content: center;
+`;

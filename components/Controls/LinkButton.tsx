@@ -1,0 +1,31 @@
+import type {ReactNode} from 'react';
+import styled from 'styled-components/native';
+import {AppText} from './AppText';
+import {Touchable} from './Touchable';
+
+interface LinkButtonProps {
+  label: string;
+  /** For a screen reader, when the label alone is ambiguous. */
+  fullLabel?: string;
+  colour?: 'accent' | 'destructive';
+  onPress(): void;
+}
+
+export function LinkButton({
+  label,
+  fullLabel,
+  colour = 'accent',
+  onPress,
+}: LinkButtonProps): ReactNode {
+  return (
+    <Target aria-label={fullLabel} onPress={() => onPress()}>
+      <AppText colour={colour}>{label}</AppText>
+    </Target>
+  );
+}
+
+const Target = styled(Touchable)`
+  align-self: flex-start;
+  max-width: 100%;
+  justify-content: center;
+`;

@@ -1,0 +1,63 @@
+import type {ReactNode} from 'react';
+import styled from 'styled-components/native';
+import {Circle, Svg} from '../../lib/Compat/drawing';
+import {useWording} from '../../lib/Hooks/useWording';
+import type {Progress} from '../../lib/Rules/progressRules';
+import {COLOURS} from '../../styles/theme';
+import {AppText} from './AppText';
+
+const SIZE = 56;
+const STROKE = 7;
+const RADIUS = (SIZE - STROKE) / 2;
+const LENGTH = 2 * Math.PI * RADIUS;
+const RING = {
+  cx: SIZE / 2,
+  cy: SIZE / 2,
+  r: RADIUS,
+  strokeWidth: STROKE,
+  fill: 'none',
+};
+
+interface ProgressRingProps {
+  progress: Progress;
+}
+
+export function ProgressRing({
+  progress: {done, total, percent},
+}: ProgressRingProps): ReactNode {
+  const {t} = useWording();
+  const label = t('today.progress', {done, total});
+  return (
+    <Meter
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}>
+      <Dial>
+        <Svg width={SIZE} height={SIZE}>
+          <Circle {...RING} stroke={COLOURS.selected} />
+          <Circle
+            {...RING}
+            stroke={COLOURS.navy}
+            strokeDasharray={[LENGTH, LENGTH]}
+            strokeDashoffset={LENGTH * (1 - done / total)}
+          />
+        </Svg>
+      </Dial>
+      <AppText variant="strong">{label}</AppText>
+    </Meter>
+  );
+}
+
+const Meter = styled.View`
+  flex-direction: row;
+  align-items: center;
+  gap: 12px;
+`;
+
+// Turned so that the ring fills from the top.
+const Dial = styled.View`
+  transform: rotate(-90deg);
+`;

@@ -1,0 +1,99 @@
+import {useRef, useState, type ReactNode} from 'react';
+import {Animated} from 'react-native';
+import styled from 'styled-components/native';
+import {GestureDetector, usePanGesture} from '../../lib/Compat/gestures';
+import {surface} from '../../lib/Compat/surface';
+import {overlay} from '../../styles/layout';
+import {COLOURS, GUTTER} from '../../styles/theme';
+import {AppText} from './AppText';
+
+// A drag becomes a swipe or a scroll by whichever way it first travels this far.
+const INTENT_DISTANCE = 12;
+const REMOVE_DISTANCE = 120;
+// A flick counts for where it would be this much later.
+const FLICK_SECONDS = 0.08;
+const LEAVE_MS = 120;
+
+interface SwipeRowProps {
+  /** Shown under the row as it slides. */
+  hint: string;
+  testID: string;
+  onSwipedAway(): void;
+  children: ReactNode;
+}
+
+export function SwipeRow({
+  hint,
+  testID,
+  onSwipedAway,
+  children,
+}: SwipeRowProps): ReactNode {
+  const [offset] = useState(() => new Animated.Value(0));
+  const [isSliding, setSliding] = useState(false);
+  const width = useRef(0);
+  const {useNativeDriver} = surface;
+
+  const pan = usePanGesture({
+    testID,
+    activeOffsetX: [-INTENT_DISTANCE, INTENT_DISTANCE],
+    failOffsetY: [-INTENT_DISTANCE, INTENT_DISTANCE],
+    onActivate: () => setSliding(true),
+    onUpdate: ({translationX}) => offset.setValue(translationX),
+    onDeactivate({translationX, velocityX, canceled}) {
+      const direction = Math.sign(translationX);
+      const reach = direction * (translationX + velocityX * FLICK_SECONDS);
+      if (
+        !canceled &&
+        reach >= REMOVE_DISTANCE &&
+        Math.abs(translationX) >= REMOVE_DISTANCE / 2
+      ) {
+        Animated.timing(offset, {
+          toValue: direction * width.current,
+          duration: LEAVE_MS,
+          useNativeDriver,
+        }).start(onSwipedAway);
+      } else {
+        Animated.spring(offset, {
+          toValue: 0,
+          overshootClamping: true,
+          useNativeDriver,
+        }).start(({finished}) => finished && setSliding(false));
+      }
+    },
+  });
+
+  return (
+    <Track
+      onLayout={({nativeEvent}) => {
+        width.current = nativeEvent.layout.width;
+      }}>
+      {isSliding && (
+        <Underlay aria-hidden>
+          <AppText colour="onError">{hint}</AppText>
+          <AppText colour="onError">{hint}</AppText>
+        </Underlay>
+      )}
+      <GestureDetector gesture={pan} touchAction="pan-y">
+        <Animated.View style={[SLIDER, {transform: [{translateX: offset}]}]}>
+          {children}
+        </Animated.View>
+      </GestureDetector>
+    </Track>
+  );
+}
+
+const SLIDER = {paddingHorizontal: GUTTER, backgroundColor: COLOURS.surface};
+
+const Track = styled.View`
+  margin: 0 -${GUTTER}px;
+  overflow: hidden;
+`;
+
+const Underlay = styled.View`
+  ${overlay}
+  flex-direction: row;
+  align-items: center;
+  justify-content: space-between;
+  padding: 0 ${GUTTER}px;
+  background-color: ${COLOURS.error};
+`;

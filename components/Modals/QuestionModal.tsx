@@ -1,0 +1,46 @@
+import type {ReactNode} from 'react';
+import {ScrollView} from 'react-native';
+import {usePlanner} from '../../lib/Hooks/usePlanner';
+import {useWording} from '../../lib/Hooks/useWording';
+import {layout, Stack} from '../../styles/layout';
+import type {Question} from '../../types/navigation';
+import {AppText} from '../Controls/AppText';
+import {Button} from '../Controls/Button';
+import {Heading} from '../Controls/Heading';
+import {LayerFrame} from './LayerFrame';
+
+interface QuestionModalProps {
+  question: Question;
+}
+
+export function QuestionModal({
+  question: {title, body, answers},
+}: QuestionModalProps): ReactNode {
+  const {navigation} = usePlanner();
+  const {t} = useWording();
+  const close = (): void => navigation.close('question');
+  return (
+    <LayerFrame shape="dialog" label={title} onDismiss={close}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={layout.page}>
+        <Heading title={title} variant="heading" />
+        {body !== undefined && <AppText colour="secondary">{body}</AppText>}
+        <Stack>
+          {answers.map(({label, destructive, run}) => (
+            <Button
+              key={label}
+              label={label}
+              tone={destructive ? 'destructive' : 'primary'}
+              onPress={() => {
+                run();
+                close();
+              }}
+            />
+          ))}
+          <Button label={t('action.cancel')} tone="quiet" onPress={close} />
+        </Stack>
+      </ScrollView>
+    </LayerFrame>
+  );
+}

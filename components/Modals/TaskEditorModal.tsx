@@ -1,0 +1,104 @@
+import {useState, type ReactNode} from 'react';
+import {differsFrom} from '../../lib/Helpers/listHelper';
+import {TASK_TITLE_LIMIT} from '../../lib/Helpers/titleHelper';
+import {useDismiss} from '../../lib/Hooks/useDismiss';
+import {usePlanner} from '../../lib/Hooks/usePlanner';
+import {useRecordsView} from '../../lib/Hooks/useRecordsView';
+import {useTitleDraft} from '../../lib/Hooks/useTitleDraft';
+import {useWording} from '../../lib/Hooks/useWording';
+import {activeGoals} from '../../lib/Rules/activeMonthRules';
+import {findGoal} from '../../lib/Rules/progressRules';
+import {plainTask, type TaskFields} from '../../lib/Rules/taskRules';
+import {GOAL_HUES} from '../../styles/theme';
+import {PRIORITIES, type Task} from '../../types/records';
+import {Button} from '../Controls/Button';
+import {DueDateField} from '../Controls/DueDateField';
+import {LinkButton} from '../Controls/LinkButton';
+import {RadioGroup} from '../Controls/RadioGroup';
+import {TitleField} from '../Controls/TitleField';
+import {FormFrame} from './FormFrame';
+
+interface TaskEditorModalProps {
+  /** Leave out to create a task. */
+  task?: Task;
+  initialGoalId: string | null;
+}
+
+export function TaskEditorModal({
+  task,
+  initialGoalId,
+}: TaskEditorModalProps): ReactNode {
+  const planner = usePlanner();
+  const {t} = useWording();
+  const goals = useRecordsView(activeGoals);
+  const initial = task ?? plainTask('', initialGoalId);
+  const {field, validate} = useTitleDraft(initial.title, TASK_TITLE_LIMIT);
+  const [goalId, setGoalId] = useState(initial.goalId);
+  const [priority, setPriority] = useState(initial.priority);
+  const [dueDate, setDueDate] = useState(initial.dueDate);
+  const fields: TaskFields = {goalId, title: field.value, priority, dueDate};
+  const dismiss = useDismiss('taskEditor', differsFrom(initial, fields));
+  const close = (): void => planner.navigation.close('taskEditor');
+
+  function save(): void {
+    if (validate()) {
+      planner.goals.saveTask(fields, task?.id);
+      close();
+    }
+  }
+
+  function askToDelete({id, title}: Task): void {
+    const run = (): void => {
+      planner.goals.deleteTask(id);
+      close();
+    };
+    planner.navigation.ask({
+      title: t('task.deleteTitle'),
+      body: title,
+      answers: [{label: t('action.delete'), destructive: true, run}],
+    });
+  }
+
+  return (
+    <FormFrame
+      shape="sheet"
+      title={t(task ? 'task.edit' : 'task.new')}
+      onDismiss={dismiss}
+      actions={<Button label={t('action.save')} onPress={save} />}>
+      <TitleField
+        {...field}
+        label={t('task.title')}
+        autoFocus={!task}
+        onSubmit={save}
+      />
+      {goals.length > 0 && (
+        <RadioGroup
+          label={t('task.goal')}
+          options={[...goals.map(({id}) => id), null]}
+          value={goalId}
+          labelOf={id => findGoal({goals}, id)?.title ?? t('goals.loose')}
+          hueOf={id => {
+            const goal = findGoal({goals}, id);
+            return goal && GOAL_HUES[goal.colour];
+          }}
+          onChange={setGoalId}
+        />
+      )}
+      <RadioGroup
+        label={t('task.priority')}
+        options={PRIORITIES}
+        value={priority}
+        labelOf={option => t(`priority.${option}`)}
+        onChange={setPriority}
+      />
+      <DueDateField value={dueDate} onChange={setDueDate} />
+      {task && (
+        <LinkButton
+          label={t('task.delete')}
+          colour="destructive"
+          onPress={() => askToDelete(task)}
+        />
+      )}
+    </FormFrame>
+  );
+}

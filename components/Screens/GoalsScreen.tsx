@@ -1,0 +1,64 @@
+import type {ReactNode} from 'react';
+import {usePlanner} from '../../lib/Hooks/usePlanner';
+import {useRecordsView} from '../../lib/Hooks/useRecordsView';
+import {useWording} from '../../lib/Hooks/useWording';
+import {viewGoals} from '../../lib/Rules/screenRules';
+import {Stack, WrapRow} from '../../styles/layout';
+import {GOALS_PER_MONTH} from '../../types/records';
+import {AppText} from '../Controls/AppText';
+import {Button} from '../Controls/Button';
+import {GoalCard} from '../Controls/GoalCard';
+import {Heading} from '../Controls/Heading';
+import {LinkButton} from '../Controls/LinkButton';
+import {MonthAheadNotice} from '../Controls/MonthAheadNotice';
+import {TaskList} from '../Controls/TaskList';
+
+export function GoalsScreen(): ReactNode {
+  const {navigation} = usePlanner();
+  const {t, dates} = useWording();
+  const view = useRecordsView(viewGoals);
+  if (!view) {
+    return null;
+  }
+  const {month, standings, looseTasks, isAheadOfClock} = view;
+  const isFull = standings.length >= GOALS_PER_MONTH;
+
+  const header = (
+    <Stack $gap={12}>
+      <Heading title={t('tabs.goals')} subtitle={dates.month(month.id)} />
+      {isAheadOfClock && <MonthAheadNotice monthId={month.id} />}
+      {standings.length === 0 && (
+        <AppText colour="muted">{t('goals.none')}</AppText>
+      )}
+      {standings.map(standing => (
+        <GoalCard key={standing.goal.id} standing={standing} />
+      ))}
+      <Button
+        label={t('goals.add')}
+        disabled={isFull}
+        onPress={() => navigation.open({kind: 'goalEditor'})}
+      />
+      {isFull && (
+        <AppText variant="small" colour="muted" centred>
+          {t('goals.limit')}
+        </AppText>
+      )}
+      <WrapRow $spread>
+        <AppText role="heading" variant="heading">
+          {t('goals.loose')}
+        </AppText>
+        <LinkButton
+          label={t('action.addTask')}
+          onPress={() => navigation.open({kind: 'taskEditor', goalId: null})}
+        />
+      </WrapRow>
+    </Stack>
+  );
+  return (
+    <TaskList
+      tasks={looseTasks}
+      header={header}
+      emptyText={t('goals.noLoose')}
+    />
+  );
+}
