@@ -17,6 +17,7 @@ export type Layer =
   | {kind: 'review'}
   | {kind: 'taskEditor'; task?: Task; goalId: string | null}
   | {kind: 'goalEditor'; goal?: Goal}
+  | {kind: 'calendar'; value: Day | null; onChoose(day: Day): void}
   | {kind: 'question'; question: Question};
 
 export type LayerOf<Kind extends Layer['kind']> = Extract<Layer, {kind: Kind}>;

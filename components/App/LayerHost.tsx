@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {usePlannerState} from '../../lib/Hooks/usePlanner';
 import type {Layer} from '../../types/navigation';
 import {AddTaskModal} from '../Modals/AddTaskModal';
+import {CalendarModal} from '../Modals/CalendarModal';
 import {GoalEditorModal} from '../Modals/GoalEditorModal';
 import {IsTopLayerContext} from '../Modals/LayerFrame';
 import {MonthReviewModal} from '../Modals/MonthReviewModal';
@@ -22,6 +23,8 @@ function modalFor(layer: Layer, below: Layer | undefined): ReactNode {
       return <TaskEditorModal task={layer.task} initialGoalId={layer.goalId} />;
     case 'goalEditor':
       return <GoalEditorModal goal={layer.goal} />;
+    case 'calendar':
+      return <CalendarModal value={layer.value} onChoose={layer.onChoose} />;
     case 'question':
       return <QuestionModal question={layer.question} />;
   }

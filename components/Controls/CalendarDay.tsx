@@ -9,6 +9,8 @@ import {Touchable} from './Touchable';
 
 interface CalendarDayProps {
   date?: DateData;
+  /** 'disabled' for a day of a neighbouring month. */
+  state?: string;
   marking?: {selected?: boolean};
   onPress?(date?: DateData): void;
 }
@@ -16,22 +18,26 @@ interface CalendarDayProps {
 /** Marks today by the app's clock: the library's own asks the engine, whose zone can be stale. */
 export function CalendarDay({
   date,
+  state,
   marking,
   onPress,
 }: CalendarDayProps): ReactNode {
   const {dates} = useWording();
-  const today = usePlannerState(state => state.moment.today);
+  const today = usePlannerState(({moment}) => moment.today);
   if (!date) {
     return null;
   }
   const isChosen = marking?.selected === true;
+  const colour =
+    state === 'disabled' && date.dateString !== today ? 'muted' : 'text';
   return (
     <Cell
+      testID="calendar-day"
       aria-label={dates.day(date.dateString)}
       $isChosen={isChosen}
       $isToday={date.dateString === today}
       onPress={() => onPress?.(date)}>
-      <AppText colour={isChosen ? 'surface' : 'text'} centred>
+      <AppText colour={isChosen ? 'surface' : colour} centred>
         {String(date.day)}
       </AppText>
     </Cell>

@@ -25,7 +25,7 @@ export function DayCalendar({value, onChoose}: DayCalendarProps): ReactNode {
     <Calendar
       initialDate={value ?? today}
       markedDates={value === null ? undefined : {[value]: {selected: true}}}
-      hideExtraDays
+      showSixWeeks
       customHeader={CalendarHeader}
       dayComponent={CalendarDay}
       onDayPress={({dateString}) => onChoose(dateString)}

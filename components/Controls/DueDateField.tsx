@@ -1,6 +1,6 @@
 import {faXmark} from '@fortawesome/free-solid-svg-icons/faXmark';
-import {lazy, Suspense, useState, type ReactNode} from 'react';
-import {Keyboard} from 'react-native';
+import type {ReactNode} from 'react';
+import {usePlanner} from '../../lib/Hooks/usePlanner';
 import {useWording} from '../../lib/Hooks/useWording';
 import {Row, Stack} from '../../styles/layout';
 import type {Day} from '../../types/time';
@@ -8,30 +8,14 @@ import {AppText} from './AppText';
 import {Button} from './Button';
 import {IconButton} from './IconButton';
 
-// The calendar library is large, and most launches never need it.
-const DayCalendar = lazy(async () => ({
-  default: (await import('./DayCalendar')).DayCalendar,
-}));
-
 interface DueDateFieldProps {
   value: Day | null;
   onChange(day: Day | null): void;
 }
 
 export function DueDateField({value, onChange}: DueDateFieldProps): ReactNode {
+  const {navigation} = usePlanner();
   const {t, dates} = useWording();
-  const [isChoosing, setChoosing] = useState(false);
-
-  function choose(day: Day | null): void {
-    setChoosing(false);
-    onChange(day);
-  }
-
-  function toggleCalendar(): void {
-    Keyboard.dismiss();
-    setChoosing(!isChoosing);
-  }
-
   return (
     <Stack $gap={4}>
       <AppText variant="strong">{t('task.dueDate')}</AppText>
@@ -41,24 +25,21 @@ export function DueDateField({value, onChange}: DueDateFieldProps): ReactNode {
           grow={1}
           label={
             value === null
-              ? t('task.noDueDate')
+              ? t('task.chooseDueDate')
               : t('task.due', {day: dates.day(value, 'dayWithYear')})
           }
-          onPress={toggleCalendar}
+          onPress={() =>
+            navigation.open({kind: 'calendar', value, onChoose: onChange})
+          }
         />
         {value !== null && (
           <IconButton
             icon={faXmark}
             label={t('task.clearDueDate')}
-            onPress={() => choose(null)}
+            onPress={() => onChange(null)}
           />
         )}
       </Row>
-      {isChoosing && (
-        <Suspense>
-          <DayCalendar value={value} onChoose={choose} />
-        </Suspense>
-      )}
     </Stack>
   );
 }

@@ -55,6 +55,7 @@ const Meter = styled.View`
   flex-direction: row;
   align-items: center;
   gap: 12px;
+  margin-bottom: 8px;
 `;
 
 // Turned so that the ring fills from the top.

@@ -6,7 +6,14 @@ import {
   useState,
   type ReactNode,
 } from 'react';
-import {Animated, Easing, Pressable, StyleSheet, type View} from 'react-native';
+import {
+  Animated,
+  Easing,
+  Keyboard,
+  Pressable,
+  StyleSheet,
+  type View,
+} from 'react-native';
 import styled from 'styled-components/native';
 import {useSafeAreaInsets} from '../../lib/Compat/safeArea';
 import {surface} from '../../lib/Compat/surface';
@@ -23,6 +30,8 @@ export const IsTopLayerContext = createContext(true);
 interface LayerFrameProps {
   shape: 'page' | 'sheet' | 'dialog';
   label: string;
+  /** The layer has no field, and may open over one that has the keyboard. */
+  hidesKeyboard?: boolean;
   /** Leave out for a layer that cannot be dismissed. */
   onDismiss?(): void;
   children: ReactNode;
@@ -35,6 +44,7 @@ interface LayerFrameProps {
 export function LayerFrame({
   shape,
   label,
+  hidesKeyboard,
   onDismiss,
   children,
 }: LayerFrameProps): ReactNode {
@@ -55,6 +65,12 @@ export function LayerFrame({
     rising.start();
     return () => rising.stop();
   }, [translateY]);
+
+  useEffect(() => {
+    if (hidesKeyboard) {
+      Keyboard.dismiss();
+    }
+  }, [hidesKeyboard]);
 
   useEffect(() => {
     if (isTop && root.current) {

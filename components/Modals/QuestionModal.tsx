@@ -20,7 +20,7 @@ export function QuestionModal({
   const {t} = useWording();
   const close = (): void => navigation.close('question');
   return (
-    <LayerFrame shape="dialog" label={title} onDismiss={close}>
+    <LayerFrame hidesKeyboard shape="dialog" label={title} onDismiss={close}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={layout.page}>

@@ -5,7 +5,6 @@ import type {ReactNode} from 'react';
 import {Platform} from 'react-native';
 import type {Language} from '../../types/records';
 import type {WallTime} from '../../types/time';
-import {timeAsDate, UTC, wallClockAt} from '../Helpers/wallClockHelper';
 
 // The iOS picker takes its hour cycle from its locale.
 const TWELVE_HOUR_LOCALES: Record<Language, string> = {
@@ -36,9 +35,9 @@ export function TimeField({
   const picker = {
     mode: 'time',
     timeZoneName: 'UTC',
-    value: timeAsDate(value),
+    value: new Date(`2020-01-01T${value}:00Z`),
     onValueChange: (_: unknown, date: Date) =>
-      onChange(wallClockAt(date.getTime(), UTC).time),
+      onChange(date.toISOString().slice(11, 16)),
   } as const;
 
   if (Platform.OS === 'android') {

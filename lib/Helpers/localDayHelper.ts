@@ -1,25 +1,18 @@
-import {UTCDateMini} from '@date-fns/utc/date/mini';
-import {addDays} from 'date-fns/addDays';
-import {addMonths} from 'date-fns/addMonths';
-import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
-import {lastDayOfMonth} from 'date-fns/lastDayOfMonth';
 import type {Day, MonthId} from '../../types/time';
+import {DAY_MS} from './wallClockHelper';
 
-/** A day as a date whose getters ignore the engine's zone, for date-fns to work on. */
-export function zonelessDate(day: Day): Date {
-  return new UTCDateMini(Date.parse(day));
-}
+// A day has no zone, so it is counted as a UTC midnight, where every day is 24 hours long.
 
-function dayOfDate(date: Date): Day {
-  return date.toISOString().slice(0, 10);
+function dayAt(utcMidnight: number): Day {
+  return new Date(utcMidnight).toISOString().slice(0, 10);
 }
 
 export function shiftDay(day: Day, days: number): Day {
-  return dayOfDate(addDays(zonelessDate(day), days));
+  return dayAt(Date.parse(day) + days * DAY_MS);
 }
 
 export function daysBetween(from: Day, to: Day): number {
-  return differenceInCalendarDays(zonelessDate(to), zonelessDate(from));
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }
 
 export function monthOf(day: Day): MonthId {
@@ -31,9 +24,10 @@ export function firstDayOf(month: MonthId): Day {
 }
 
 export function lastDayOf(month: MonthId): Day {
-  return dayOfDate(lastDayOfMonth(zonelessDate(firstDayOf(month))));
+  return shiftDay(firstDayOf(shiftMonth(month, 1)), -1);
 }
 
 export function shiftMonth(month: MonthId, months: number): MonthId {
-  return monthOf(dayOfDate(addMonths(zonelessDate(firstDayOf(month)), months)));
+  const first = new Date(firstDayOf(month));
+  return monthOf(dayAt(first.setUTCMonth(first.getUTCMonth() + months)));
 }

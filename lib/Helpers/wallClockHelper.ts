@@ -1,4 +1,3 @@
-import {UTCDateMini} from '@date-fns/utc/date/mini';
 import type {
   Clock,
   Day,
@@ -11,8 +10,6 @@ import type {
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
-
-export const UTC: Zone = {offsetAt: () => 0};
 
 export function wallClockAt(
   instant: Instant,
@@ -33,11 +30,6 @@ export function instantAt(day: Day, time: WallTime, zone: Zone): Instant {
       candidate => zone.offsetAt(wall - candidate * MINUTE_MS) === candidate,
     ) ?? offsetBefore;
   return wall - offset * MINUTE_MS;
-}
-
-/** A wall time as a UTC date, for pickers and formatters that take nothing else. */
-export function timeAsDate(time: WallTime): Date {
-  return new UTCDateMini(instantAt('2020-01-01', time, UTC));
 }
 
 export function readMoment(clock: Clock): Moment {

@@ -1,10 +1,10 @@
 import {format} from 'date-fns/format';
 import {enUS} from 'date-fns/locale/en-US';
 import {ko} from 'date-fns/locale/ko';
+import {parseISO} from 'date-fns/parseISO';
 import type {Language} from '../../types/records';
 import type {Day, MonthId, WallTime} from '../../types/time';
-import {firstDayOf, zonelessDate} from '../Helpers/localDayHelper';
-import {timeAsDate} from '../Helpers/wallClockHelper';
+import {firstDayOf} from '../Helpers/localDayHelper';
 import {TRANSLATORS} from './translate';
 
 const LOCALES = {en: enUS, ko};
@@ -20,17 +20,17 @@ export function dateWording(
   uses24Hours: boolean,
 ): DateWording {
   const t = TRANSLATORS[language];
-  const options = {locale: LOCALES[language]};
+  // Read in the engine's zone and written back in it, so which zone that is makes no difference.
+  const write = (wall: string, pattern: string): string =>
+    format(parseISO(wall), pattern, {locale: LOCALES[language]});
   return {
-    day: (day, style = 'day') =>
-      format(zonelessDate(day), t(`dates.${style}`), options),
+    day: (day, style = 'day') => write(`${day}T12`, t(`dates.${style}`)),
     month: (month, style = 'month') =>
-      format(zonelessDate(firstDayOf(month)), t(`dates.${style}`), options),
+      write(`${firstDayOf(month)}T12`, t(`dates.${style}`)),
     time: time =>
-      format(
-        timeAsDate(time),
+      write(
+        `2020-01-15T${time}`,
         t(uses24Hours ? 'dates.time24' : 'dates.time12'),
-        options,
       ),
   };
 }

@@ -41,7 +41,7 @@ export const en = {
   discard: {title: 'Discard what you entered?', answer: 'Discard'},
   setup: {
     intro:
-      'Set up to three goals and a few small tasks for each. Every evening, tomorrow’s list is picked for you.',
+      'Choose up to three goals, and a few small tasks for each. Every evening, tomorrow’s list is picked for you.',
     goal: 'Goal {{number}}',
     goalHint: 'What do you want to get done?',
     task: 'Goal {{goal}}, task {{number}}',
@@ -74,7 +74,7 @@ export const en = {
     over: '{{count}} over your target',
     under: '{{count}} under your target',
     noTasks: 'Add tasks to your goals',
-    noTasksHint: 'Or type one in under “Add task”.',
+    noTasksHint: 'Or tap “Add task” and type one now.',
     emptied: 'Nothing on this list',
     emptiedHint: 'Add a task, or ask for a new suggestion.',
     leftOut: '{{count}} left out: {{parts}}',
@@ -152,7 +152,7 @@ export const en = {
     priority: 'Priority',
     priorityTag: '{{priority}} priority',
     dueDate: 'Due date',
-    noDueDate: 'No due date',
+    chooseDueDate: 'Choose a due date',
     clearDueDate: 'Clear due date',
     due: 'Due {{day}}',
     done: 'Done',

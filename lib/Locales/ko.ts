@@ -154,7 +154,7 @@ export const ko: Translation = {
     priority: '우선순위',
     priorityTag: '우선순위 {{priority}}',
     dueDate: '마감일',
-    noDueDate: '마감일 없음',
+    chooseDueDate: '마감일 선택',
     clearDueDate: '마감일 지우기',
     due: '{{day}} 마감',
     done: '완료',

@@ -1,0 +1,51 @@
+import {lazy, Suspense, type ReactNode} from 'react';
+import {ScrollView} from 'react-native';
+import {usePlanner} from '../../lib/Hooks/usePlanner';
+import {useWording} from '../../lib/Hooks/useWording';
+import {layout} from '../../styles/layout';
+import type {Day} from '../../types/time';
+import {LayerFrame} from './LayerFrame';
+import {LayerHeading} from './LayerHeading';
+
+// The calendar library is large, and most launches never need it.
+const DayCalendar = lazy(async () => ({
+  default: (await import('../Controls/DayCalendar')).DayCalendar,
+}));
+
+interface CalendarModalProps {
+  value: Day | null;
+  onChoose(day: Day): void;
+}
+
+export function CalendarModal({
+  value,
+  onChoose,
+}: CalendarModalProps): ReactNode {
+  const {navigation} = usePlanner();
+  const {t} = useWording();
+  const close = (): void => navigation.close('calendar');
+  return (
+    <LayerFrame
+      hidesKeyboard
+      shape="sheet"
+      label={t('task.dueDate')}
+      onDismiss={close}>
+      <ScrollView contentContainerStyle={layout.page}>
+        <LayerHeading
+          title={t('task.dueDate')}
+          variant="heading"
+          onDismiss={close}
+        />
+        <Suspense>
+          <DayCalendar
+            value={value}
+            onChoose={day => {
+              onChoose(day);
+              close();
+            }}
+          />
+        </Suspense>
+      </ScrollView>
+    </LayerFrame>
+  );
+}

@@ -1,0 +1,77 @@
+import type {Page} from '@playwright/test';
+import {en} from '../../lib/Locales/en';
+import {ko} from '../../lib/Locales/ko';
+import type {Language} from '../../types/records';
+import {TODAY} from '../support/builders';
+import {sampleMonth} from '../support/sampleMonth';
+import {button, jumpTo, openApp, settled} from './driver';
+
+export const WORDS = {en, ko};
+
+/** Walks through every screen, calling `visit` on each. The page's locale must match `language`. */
+export async function tour(
+  page: Page,
+  language: Language,
+  visit: (name: string) => Promise<void>,
+) {
+  const words = WORDS[language];
+  const sample = sampleMonth(language);
+  const press = (name: string) => button(page, name).click();
+  const showTab = (name: string) => page.getByRole('tab', {name}).click();
+  const look = async (name: string) => {
+    await settled(page);
+    await visit(name);
+  };
+
+  await openApp(page, `${TODAY} 20:05`, sample);
+  await button(page, words.today.planTomorrow).waitFor();
+  await look('today');
+  await press(words.today.planTomorrow);
+  await look('plan');
+  await press(words.action.addTask);
+  await look('add-task');
+  await press(words.action.close);
+  await press(words.plan.confirm);
+  await press(words.today.edit);
+  await look('edit-today');
+  await press(words.plan.finish);
+  await page.getByRole('checkbox', {checked: false}).click();
+  await look('day-done');
+  await page.clock.fastForward(3000);
+
+  await showTab(words.tabs.goals);
+  await look('goals');
+  await page.getByRole('button', {name: sample.goals[0].title}).click();
+  await look('goal-detail');
+  await page.getByRole('button', {name: sample.tasks[6].title}).click();
+  await look('task-editor');
+  await page.getByRole('button', {name: /2027/}).click();
+  await button(page, words.task.nextMonth).waitFor();
+  await look('calendar');
+  await press(words.action.close);
+  await press(words.action.close);
+  await press(words.goals.edit);
+  await look('goal-editor');
+  await press(words.action.close);
+  await press(words.goals.delete);
+  await look('question');
+  await press(words.action.cancel);
+
+  await showTab(words.tabs.settings);
+  await look('settings');
+
+  await jumpTo(page, '2027-02-01 09:00');
+  await page.getByRole('switch').last().click();
+  await look('review');
+  await press(words.review.begin);
+  await look('today-empty');
+
+  await showTab(words.tabs.settings);
+  await press(words.settings.deleteAll);
+  await press(words.action.delete);
+  await button(page, words.setup.start).waitFor();
+  await look('setup');
+  await press(words.setup.start);
+  await press(words.today.planTomorrow);
+  await look('plan-empty');
+}

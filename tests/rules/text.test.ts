@@ -1,0 +1,113 @@
+import {cleanTitle, titleProblem} from '../../lib/Helpers/titleHelper';
+import {dateWording} from '../../lib/Locales/dateWording';
+import {en} from '../../lib/Locales/en';
+import {ko} from '../../lib/Locales/ko';
+import {TRANSLATORS} from '../../lib/Locales/translate';
+
+const FAMILY = '👨‍👩‍👧‍👦';
+
+describe('T1: limits count what a person sees', () => {
+  test.each([
+    ['a family emoji', FAMILY],
+    ['a flag', '🇰🇷'],
+    ['a syllable', '한'],
+    ['a decomposed syllable', '한'.normalize('NFD')],
+    ['a letter with an accent', 'e\u0301'],
+  ])('%s is one character', (_, character) => {
+    expect(titleProblem('a'.repeat(79) + character, 80)).toBeUndefined();
+    expect(titleProblem('a'.repeat(80) + character, 80)).toBe('tooLong');
+  });
+
+  test('surrounding space does not count', () =>
+    expect(titleProblem(`  ${'가'.repeat(60)}\r\n`, 60)).toBeUndefined());
+});
+
+describe('T2: pasted text', () => {
+  test.each([
+    'Buy milk\n우유',
+    'Buy milk\r\n우유\r\n',
+    '\ufeffBuy\u00a0milk\t우유',
+    '  Buy   milk\u3000우유 ',
+    'Buy\u200b milk\u2028우\u00ad유\u0000',
+    '\u202aBuy milk\u0085우유\u202c',
+    'Buy milk 우유'.normalize('NFD'),
+  ])('%j is the same as clean text', typed =>
+    expect(cleanTitle(typed)).toBe('Buy milk 우유'),
+  );
+
+  test.each([FAMILY, '❤️', '🏴󠁧󠁢󠁷󠁬󠁳󠁿', 'ㅋㅋㅋ', '“a” – b', 'ＡＢ ①'])(
+    '%s is kept as it is',
+    typed => expect(cleanTitle(typed)).toBe(typed),
+  );
+
+  test.each([
+    '',
+    '   ',
+    '\n\t',
+    '\u200b',
+    '\u3164',
+    '\u115f\u1160',
+    '\u2800',
+    '\u200d \ufe0f',
+    '\u{e0067}',
+  ])('%j is empty', typed => expect(titleProblem(typed, 80)).toBe('empty'));
+
+  test('over 2,000 code units is too long, whatever they are', () => {
+    expect(titleProblem(`a${' '.repeat(1999)}`, 80)).toBeUndefined();
+    expect(titleProblem(`a${' '.repeat(2000)}`, 80)).toBe('tooLong');
+    expect(titleProblem(' '.repeat(1_000_000), 80)).toBe('tooLong');
+  });
+
+  test.each([
+    '<b>x</b>',
+    '{{x}}',
+    '{{title}}',
+    '{{- title}}',
+    '$t(appName)',
+    '$& $1 $$',
+    'a & b / "c"',
+  ])('%s stays text in a label', title => {
+    expect(TRANSLATORS.en('plan.remove', {title})).toBe(`Remove ${title}`);
+    expect(TRANSLATORS.ko('review.carryLabel', {title})).toBe(
+      `다음 달로 이월: ${title}`,
+    );
+  });
+});
+
+test('T3: dates follow the language, and times the 12- or 24-hour setting', () => {
+  const write = (...args: Parameters<typeof dateWording>) => {
+    const dates = dateWording(...args);
+    return [
+      dates.day('2027-01-01'),
+      dates.month('2027-01'),
+      dates.time('20:05'),
+      dates.time('00:00'),
+    ];
+  };
+  expect(write('en', false)).toEqual([
+    'Friday, January 1',
+    'January 2027',
+    '8:05 PM',
+    '12:00 AM',
+  ]);
+  expect(write('ko', false)).toEqual([
+    '1월 1일 금요일',
+    '2027년 1월',
+    '오후 8:05',
+    '오전 12:00',
+  ]);
+  expect(write('ko', true).slice(2)).toEqual(['20:05', '00:00']);
+});
+
+test('every Korean text has the placeholders of its English one', () => {
+  const placeholders = (node: object | string): unknown =>
+    typeof node === 'string'
+      ? (node.match(/{{\w+}}/g) ?? []).sort()
+      : Object.fromEntries(
+          Object.entries(node).map(([key, value]) => [
+            key,
+            placeholders(value),
+          ]),
+        );
+  expect(placeholders(ko)).toEqual(placeholders(en));
+});

@@ -1,0 +1,235 @@
+import {activeGoals} from '../../lib/Rules/activeMonthRules';
+import {viewGoals, viewReview, viewToday} from '../../lib/Rules/screenRules';
+import {doneTask, goal, records, seoul, task} from '../support/builders';
+import {launch, type World} from '../support/world';
+
+const january = (lists = {}) =>
+  records({
+    goals: [goal('G', {colour: 'pink'}), goal('H')],
+    tasks: [
+      doneTask('g done', {goalId: 'G'}),
+      task('g1', {goalId: 'G'}),
+      task('g2', {goalId: 'G'}),
+      task('h1', {goalId: 'H'}),
+      task('loose'),
+    ],
+    lists,
+  });
+const begin = (world: World, carried: string[], newTitles: string[] = []) =>
+  world.do(({months}) =>
+    months.beginNext(
+      activeGoals(world.records)
+        .filter(({title}) => carried.includes(title))
+        .map(({id}) => id),
+      newTitles.map(title => ({title, taskTitles: [`${title} task`]})),
+    ),
+  );
+const monthsOf = ({stored}: World) =>
+  stored.months!.map(({id, status}) => `${id} ${status}`);
+const homes = ({records: {tasks, goals}}: World) =>
+  Object.fromEntries(
+    tasks.map(({title, goalId}) => {
+      const home = goals.find(({id}) => id === goalId);
+      return [title, goalId && `${home!.title} ${home!.monthId}`];
+    }),
+  );
+
+test('M1: carrying moves open tasks with their ids, so the list for the 1st still works', async () => {
+  const world = await launch(january({'2027-02-01': ['g1']}), {
+    at: '2027-02-01 08:00',
+  });
+  await begin(world, ['G']);
+  expect(homes(world)).toEqual({
+    'g done': 'G 2027-01',
+    g1: 'G 2027-02',
+    g2: 'G 2027-02',
+    h1: 'H 2027-01',
+    loose: null,
+  });
+  expect(world.records.goals[0].reachedAt).toBeNull();
+  expect(activeGoals(world.records)).toMatchObject([
+    {
+      title: 'G',
+      colour: 'pink',
+      order: 0,
+      carriedFromGoalId: 'G',
+      lastActivityAt: seoul('2027-02-01 08:00'),
+    },
+  ]);
+  expect(world.stored.months![0].reviewedAt).toBe(seoul('2027-02-01 08:00'));
+  await world.toggle('g1', '2027-02-01');
+  expect(
+    viewGoals(world.records, world.state.moment)!.standings[0].progress.percent,
+  ).toBe(50);
+});
+
+test('M1: a task unchecked after its goal was carried follows to the copy', async () => {
+  const world = await launch(january({'2027-01-31': ['g1']}), {
+    at: '2027-01-31 20:00',
+  });
+  await world.toggle('g1', '2027-01-31');
+  await begin(world, ['G']);
+  await world.toggle('g1', '2027-01-31');
+  expect(homes(world).g1).toBe('G 2027-02');
+  expect(world.records.goals[0].reachedAt).toBeNull();
+});
+
+test('M2: tasks left behind leave the picker and any proposal, but can be checked on a confirmed list', async () => {
+  const world = await launch(january({'2027-01-31': ['h1']}), {
+    at: '2027-01-31 20:00',
+  });
+  await world.openPlan('2027-02-01');
+  await world.do(({plan}) => plan.remove(world.itemId('2027-02-01', 'loose')));
+  await begin(world, ['G']);
+  expect(world.titles('2027-02-01')).toEqual(['g1', 'g2']);
+  await world.toggle('h1', '2027-01-31');
+  expect(world.task('h1').status).toBe('done');
+});
+
+describe('M3', () => {
+  test('the early review is offered on the last day, from the evening time', async () => {
+    const world = await launch(january());
+    const offers: boolean[] = [];
+    for (const wall of [
+      '2027-01-30 21:00',
+      '2027-01-31 19:59',
+      '2027-01-31 20:00',
+    ]) {
+      await world.returnAt(wall);
+      offers.push(viewToday(world.records, world.state.moment).offersReview);
+    }
+    expect(offers).toEqual([false, false, true]);
+  });
+
+  test('the 1st is planned from the new goals, with no second review', async () => {
+    const world = await launch(january(), {at: '2027-01-31 20:00'});
+    await begin(world, [], ['New']);
+    await begin(world, [], ['Double tap']);
+    expect(world.state.layers).toEqual([{kind: 'plan', day: '2027-02-01'}]);
+    expect(world.titles('2027-02-01')).toEqual(['loose', 'New task']);
+    world.setClock('2027-02-01 08:00');
+    await world.launch();
+    expect([world.state.layers, monthsOf(world)]).toEqual([
+      [],
+      ['2027-01 closed', '2027-02 active'],
+    ]);
+  });
+
+  test('no plan follows when the 1st is confirmed already', async () => {
+    const world = await launch(january({'2027-02-01': ['loose']}), {
+      at: '2027-01-31 20:00',
+    });
+    await begin(world, []);
+    expect(world.state.layers).toEqual([]);
+  });
+});
+
+describe('M4', () => {
+  test('months away give one review, which stays until the month is begun, and no empty months', async () => {
+    const world = await launch(january(), {at: '2027-04-10 21:00'});
+    await world.do(({navigation}) => navigation.close('review'));
+    await world.openPlan('2027-04-11');
+    expect(world.state.layers).toEqual([{kind: 'review'}]);
+    expect(viewReview(world.records, world.state.moment)).toMatchObject({
+      monthId: '2027-01',
+      nextMonthId: '2027-04',
+      isDue: true,
+    });
+    await begin(world, ['G', 'H'], ['Third', 'Fourth']);
+    expect(monthsOf(world)).toEqual(['2027-01 closed', '2027-04 active']);
+    expect(activeGoals(world.records).map(({title}) => title)).toEqual([
+      'G',
+      'H',
+      'Third',
+    ]);
+  });
+
+  test("the totals count this month's loose tasks too", async () => {
+    const data = january({'2027-01-31': ['loose']});
+    const world = await launch(
+      {
+        ...data,
+        tasks: [
+          ...data.tasks,
+          doneTask('December', {doneAt: seoul('2026-12-31 23:00')}),
+        ],
+      },
+      {at: '2027-01-31 20:00'},
+    );
+    await world.toggle('loose', '2027-01-31');
+    expect(viewReview(world.records, world.state.moment)).toMatchObject({
+      tasksDone: 2,
+      daysCompleted: 1,
+    });
+  });
+
+  test('a new month waits for an open editor to close', async () => {
+    const world = await launch(january(), {at: '2027-01-31 23:59'});
+    await world.do(({navigation}) => navigation.open({kind: 'goalEditor'}));
+    await world.waitUntil('2027-02-01 00:01');
+    expect(world.state.layers).toEqual([{kind: 'goalEditor'}]);
+    await world.do(({navigation}) => navigation.close('goalEditor'));
+    expect(world.state.layers).toEqual([{kind: 'review'}]);
+  });
+});
+
+describe('M5', () => {
+  const isOffered = (world: World) =>
+    viewGoals(world.records, world.state.moment)!.isAheadOfClock;
+
+  test('a flight west does not take the month back', async () => {
+    const world = await launch(january(), {at: '2027-01-31 00:30'});
+    await begin(world, ['G']);
+    await world.returnAt('2027-01-30 12:00', 'America/Los_Angeles');
+    await world.do(({months}) => months.returnToClock());
+    expect([monthsOf(world)[1], isOffered(world)]).toEqual([
+      '2027-02 active',
+      false,
+    ]);
+    await world.returnAt('2027-01-29 12:00');
+    expect(isOffered(world)).toBe(true);
+  });
+
+  test('returning sends carried tasks home, moves new goals while there is room, and loosens the rest', async () => {
+    const world = await launch(january({'2027-06-10': ['g1']}), {
+      at: '2027-06-10 09:00',
+    });
+    await begin(world, ['G'], ['X', 'Y']);
+    await world.toggle('g1', '2027-06-10');
+    await world.returnAt('2027-01-14 09:00');
+    await world.do(({months}) => months.returnToClock());
+    expect(world.stored.months).toEqual(january().months);
+    expect(homes(world)).toEqual({
+      'g done': 'G 2027-01',
+      g1: 'G 2027-01',
+      g2: 'G 2027-01',
+      h1: 'H 2027-01',
+      loose: null,
+      'X task': 'X 2027-01',
+      'Y task': null,
+    });
+    expect(
+      world.records.goals.map(({title, order}) => `${order} ${title}`),
+    ).toEqual(['0 G', '1 H', '2 X']);
+  });
+
+  test('after two wrong months, into a month that was never begun, each goal arrives once', async () => {
+    const world = await launch(january(), {at: '2027-06-10 09:00'});
+    await begin(world, ['G'], ['X']);
+    await world.returnAt('2027-09-10 09:00');
+    await begin(world, ['G']);
+    await world.returnAt('2027-02-03 09:00');
+    await world.do(({months}) => months.returnToClock());
+    expect(monthsOf(world)).toEqual(['2027-01 closed', '2027-02 active']);
+    expect(homes(world)).toMatchObject({
+      'g done': 'G 2027-01',
+      g1: 'G 2027-02',
+      'X task': 'X 2027-02',
+    });
+    expect(
+      activeGoals(world.records).map(
+        ({carriedFromGoalId}) => carriedFromGoalId,
+      ),
+    ).toEqual(['G', null]);
+  });
+});

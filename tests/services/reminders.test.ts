@@ -1,0 +1,252 @@
+import type {Permission} from '../../types/reminders';
+import {
+  BOTH_ON,
+  records,
+  SEOUL,
+  task,
+  TODAY,
+  TOMORROW,
+} from '../support/builders';
+import {launch, World} from '../support/world';
+import {HOUR, MINUTE, wallIn} from '../support/zones';
+
+function start(permission: Permission = 'granted', settings = BOTH_ON) {
+  const world = new World(records({tasks: [task('A')], settings}));
+  world.reminders.permission = permission;
+  return world.launch();
+}
+const BOTH_OFF = {eveningReminder: false, monthEndReminder: false};
+const walls = (world: World, kind: string) =>
+  world.reminders.scheduled
+    .filter(each => each.kind === kind)
+    .map(({at}) => wallIn(world.zone, at))
+    .sort();
+const spies = ({reminders}: World) => ({
+  schedule: jest.spyOn(reminders, 'schedule'),
+  cancel: jest.spyOn(reminders, 'cancel'),
+});
+
+test('R3: each toggle touches only its own reminder', async () => {
+  const world = await start();
+  const {schedule, cancel} = spies(world);
+  await world.do(({settings}) => settings.change({eveningReminder: false}));
+  expect([walls(world, 'evening'), walls(world, 'monthEnd').length]).toEqual([
+    [],
+    12,
+  ]);
+  await world.do(({settings}) => settings.change({eveningReminder: true}));
+  expect(
+    [
+      ...cancel.mock.calls.flat(),
+      ...schedule.mock.calls.map(([{id}]) => id),
+    ].every(id => id === 'evening'),
+  ).toBe(true);
+  await world.do(({settings}) => settings.change({monthEndReminder: false}));
+  expect(world.reminders.scheduled).toMatchObject([
+    {kind: 'evening', repeat: 'daily'},
+  ]);
+});
+
+describe('R4', () => {
+  test('a change of time cancels and reschedules both; a renewal cancels nothing that is scheduled', async () => {
+    const world = await start();
+    const ids = world.reminders.scheduled.map(({id}) => id);
+    const {schedule, cancel} = spies(world);
+    await world.returnAt();
+    expect(schedule).toHaveBeenCalledTimes(13);
+    expect(cancel.mock.calls.flat().filter(id => ids.includes(id))).toEqual([]);
+    await world.do(({settings}) => settings.change({eveningTime: '21:30'}));
+    expect(cancel.mock.calls.flat()).toEqual(expect.arrayContaining(ids));
+    expect([walls(world, 'evening'), walls(world, 'monthEnd')[0]]).toEqual([
+      [`${TODAY} 21:30`],
+      '2027-01-31 21:30',
+    ]);
+  });
+
+  test.each([
+    [
+      'zone',
+      '2027-01-12 17:00',
+      'America/Los_Angeles',
+      '2027-01-12 20:00',
+      '2027-01-31 20:00',
+    ],
+    [
+      'clock, by years',
+      '2024-02-10 21:00',
+      SEOUL,
+      '2024-02-11 20:00',
+      '2024-02-29 20:00',
+    ],
+  ])(
+    'an open app notices a change of %s within a minute',
+    async (_, wall, zone, evening, monthEnd) => {
+      const world = await start();
+      world.setClock(wall, zone);
+      await world.wait(MINUTE);
+      expect([
+        walls(world, 'evening'),
+        walls(world, 'monthEnd')[0],
+        walls(world, 'monthEnd').length,
+      ]).toEqual([[evening], monthEnd, 12]);
+    },
+  );
+
+  test('ordinary minutes schedule nothing', async () => {
+    const world = await start();
+    const {schedule} = spies(world);
+    await world.wait(HOUR);
+    expect(schedule).not.toHaveBeenCalled();
+  });
+
+  test('an instant that passes during the run is worked out again', async () => {
+    const world = await start('granted', BOTH_OFF);
+    spies(world).schedule.mockImplementationOnce(async () => {
+      world.setClock(`${TODAY} 20:00`);
+      throw new Error('The date must be in the future');
+    });
+    await world.do(({settings}) => settings.change({eveningReminder: true}));
+    expect([
+      walls(world, 'evening'),
+      world.state.reminderReport.evening,
+    ]).toEqual([[`${TOMORROW} 20:00`], 'scheduled']);
+  });
+});
+
+describe('R5', () => {
+  test('permission is asked for only on turning a reminder on, once at a time, while undetermined', async () => {
+    const world = await start('undetermined', {
+      eveningReminder: true,
+      monthEndReminder: false,
+    });
+    const request = jest.spyOn(world.reminders, 'requestPermission');
+    await world.returnAt();
+    await world.do(({settings}) =>
+      settings.change({eveningReminder: false, eveningTime: '19:00'}),
+    );
+    expect(request).not.toHaveBeenCalled();
+    world.reminders.answer = 'denied';
+    await world.do(({settings}) => settings.change(BOTH_ON));
+    await world.do(({settings}) => [
+      settings.change(BOTH_OFF),
+      settings.change(BOTH_ON),
+    ]);
+    expect(request).toHaveBeenCalledTimes(1);
+    expect(world.stored.settings).toMatchObject(BOTH_ON);
+  });
+
+  test('taking permission away leaves nothing scheduled, and coming back with it schedules again', async () => {
+    const world = await start();
+    world.reminders.permission = 'denied';
+    await world.returnAt();
+    expect([
+      world.reminders.scheduled,
+      world.state.reminderReport.monthEnd,
+    ]).toEqual([[], 'denied']);
+    world.reminders.permission = 'granted';
+    await world.returnAt();
+    expect(world.reminders.scheduled).toHaveLength(13);
+  });
+
+  test('a prompt that is never answered holds up nothing else', async () => {
+    const world = await start('undetermined', BOTH_OFF);
+    world.reminders.requestPermission = () => new Promise(() => {});
+    await world.do(({settings}) => settings.change(BOTH_ON));
+    world.reminders.permission = 'granted';
+    await world.returnAt();
+    expect(world.reminders.scheduled).toHaveLength(13);
+  });
+});
+
+test('R6: a failure is logged, spares the other reminder, and is retried on foreground', async () => {
+  const world = await start('granted', BOTH_OFF);
+  spies(world).schedule.mockRejectedValueOnce(new Error('Refused'));
+  await world.do(({settings}) => settings.change(BOTH_ON));
+  expect(world.state.reminderReport).toMatchObject({
+    evening: 'failed',
+    monthEnd: 'scheduled',
+  });
+  expect(world.host.errors).toEqual(['Scheduling the evening reminder failed']);
+  expect(world.stored.settings).toMatchObject(BOTH_ON);
+  await world.returnAt();
+  expect(walls(world, 'evening')).toEqual([`${TODAY} 20:00`]);
+});
+
+describe('R8', () => {
+  test('a tap waits for the data, and is judged by when it was made', async () => {
+    const world = await start();
+    world.setClock(`${TODAY} 19:59`);
+    world.spawn();
+    world.reminders.fire('evening');
+    expect(world.state.layers).toEqual([]);
+    world.setClock(`${TODAY} 20:01`);
+    await world.do(({lifecycle}) => lifecycle.start());
+    expect(world.state.layers).toEqual([{kind: 'plan', day: TODAY}]);
+  });
+
+  test.each(['goalEditor', 'review'] as const)(
+    'a tap waits until an open %s closes, and navigates once',
+    async kind => {
+      const world = await start();
+      await world.returnAt('2027-01-31 20:00');
+      await world.do(({navigation}) => navigation.open({kind}));
+      await world.do(() => world.reminders.fire('evening'));
+      expect(world.state.layers).toEqual([{kind}]);
+      await world.do(({navigation}) => navigation.close(kind));
+      expect(world.state.layers).toEqual([{kind: 'plan', day: '2027-02-01'}]);
+      await world.do(({navigation}) => navigation.close('plan'));
+      expect(world.state.layers).toEqual([]);
+    },
+  );
+
+  test('a month-end tap on an open review does not reopen it once it is dismissed', async () => {
+    const world = await start();
+    await world.returnAt('2027-01-31 19:59');
+    const monthEndId = world.reminders.scheduled.find(
+      ({kind}) => kind === 'monthEnd',
+    )!.id;
+    await world.do(() => [
+      world.reminders.fire(monthEndId),
+      world.reminders.fire(monthEndId),
+    ]);
+    expect(world.state.layers).toEqual([{kind: 'review'}]);
+    await world.do(({navigation}) => navigation.close('review'));
+    expect(world.state.layers).toEqual([]);
+  });
+});
+
+test("R9: the text follows the app's language, and the system's when that is chosen", async () => {
+  const world = await start();
+  const title = () => world.reminderSystem.wording!.evening.title;
+  await world.do(({settings}) => settings.change({language: 'ko'}));
+  expect(title()).toBe('내일을 계획할 시간이에요');
+  await world.do(({settings}) => settings.change({language: 'system'}));
+  expect(title()).toBe('Time to plan tomorrow');
+  world.locale = {language: 'ko', uses24Hours: true};
+  await world.wait(MINUTE);
+  expect(title()).toBe('내일을 계획할 시간이에요');
+});
+
+test('"Delete all data" cancels everything, even with a reschedule in flight and another behind it', async () => {
+  const world = await start();
+  const {schedule} = world.reminders;
+  let resume!: () => void;
+  const paused = new Promise<void>(resolve => (resume = resolve));
+  world.reminders.schedule = reminder => paused.then(() => schedule(reminder));
+  await world.do(({settings}) => settings.change({eveningTime: '21:00'}));
+  await world.do(({settings, reminders}) => [
+    settings.deleteAllData(),
+    reminders.renew(),
+  ]);
+  await world.do(resume);
+  expect([world.reminders.scheduled, world.stored]).toEqual([[], {}]);
+});
+
+test('a fresh install schedules nothing and asks nothing', async () => {
+  const world = await launch();
+  expect([
+    world.reminders.permission,
+    world.reminders.scheduled,
+    world.stored,
+  ]).toEqual(['undetermined', [], {}]);
+});

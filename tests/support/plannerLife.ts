@@ -1,0 +1,209 @@
+import {activeGoals, canReviewEarly} from '../../lib/Rules/activeMonthRules';
+import {confirmedRowsOf} from '../../lib/Rules/dayListRules';
+import {viewPlan} from '../../lib/Rules/planRules';
+import {viewGoals, viewReview} from '../../lib/Rules/screenRules';
+import type {Planner} from '../../lib/Services/plannerService';
+import {PRIORITIES} from '../../types/records';
+import {seededRandom} from './random';
+import type {World} from './world';
+import {dateAfter, HOUR} from './zones';
+
+const ZONES = [
+  'Asia/Seoul',
+  'America/Los_Angeles',
+  'Europe/London',
+  'Pacific/Kiritimati',
+];
+
+/** A person who uses the planner unevenly, and remembers which tasks ought to exist. */
+export class PlannerLife {
+  /** Each task's title, which is unique, and whether it is done. */
+  expected = new Map<string, boolean>();
+  counts = {
+    checks: 0,
+    confirms: 0,
+    deletions: 0,
+    restarts: 0,
+    trips: 0,
+    rollovers: 0,
+  };
+  private titlesMade = 0;
+  private random;
+
+  constructor(
+    private world: World,
+    seed: number,
+    private afterAction: () => unknown,
+  ) {
+    this.random = seededRandom(seed);
+  }
+
+  private async act(action: (planner: Planner) => unknown) {
+    await this.world.do(action);
+    await this.afterAction();
+  }
+
+  private newTitle() {
+    const title = `Task ${++this.titlesMade}`;
+    this.expected.set(title, false);
+    return title;
+  }
+
+  private get today() {
+    return this.world.state.moment.today;
+  }
+
+  private newGoal = () => ({
+    title: 'Goal',
+    taskTitles: [this.newTitle(), this.newTitle()],
+  });
+
+  private async review() {
+    const {standings} = viewReview(
+      this.world.records,
+      this.world.state.moment,
+    )!;
+    const carried = standings
+      .filter(({progress}) => !progress.complete && this.random.chance(0.6))
+      .map(({goal}) => goal.id);
+    const goals = Array.from(
+      {length: this.random.below(4 - carried.length)},
+      this.newGoal,
+    );
+    this.counts.rollovers++;
+    await this.act(({months}) => months.beginNext(carried, goals));
+    await this.act(({navigation}) => navigation.close('plan'));
+  }
+
+  private async plan(day: string) {
+    const {world, random} = this;
+    await this.act(({navigation}) => navigation.openPlan(day));
+    const {rows, others} = viewPlan(world.records, day, world.state.moment);
+    if (rows.length > 0 && random.chance(0.3)) {
+      await this.act(({plan}) => plan.remove(random.pick(rows).item.id));
+    }
+    if (others.length > 0 && random.chance(0.3)) {
+      await this.act(({plan}) => plan.add(random.pick(others).task.id));
+    }
+    if (random.chance(0.2)) {
+      await this.act(({plan}) => plan.quickAdd(this.newTitle()));
+    }
+    if (random.chance(0.9)) {
+      this.counts.confirms++;
+      await this.act(({plan}) => plan.confirm());
+    }
+    await this.act(({navigation}) => navigation.close('plan'));
+  }
+
+  private async editSomething() {
+    const {world, random} = this;
+    const goalsNow = activeGoals(world.records);
+    const fields = () => ({
+      goalId: random.pick([null, ...goalsNow.map(({id}) => id)]),
+      priority: random.pick(PRIORITIES),
+      dueDate: random.chance(0.3)
+        ? dateAfter(this.today, random.below(10) - 2)
+        : null,
+    });
+    const recent = random.pick(world.records.tasks.slice(-15));
+    const roll = random.below(40);
+    if (roll < 3 && recent) {
+      this.expected.delete(recent.title);
+      this.counts.deletions++;
+      await this.act(({goals}) => goals.deleteTask(recent.id));
+    } else if (roll < 8 && recent) {
+      await this.act(({goals}) =>
+        goals.saveTask({...fields(), title: recent.title}, recent.id),
+      );
+    } else if (roll === 8 && goalsNow.length > 0) {
+      const {id} = random.pick(goalsNow);
+      const fate = random.pick(['delete', 'keepLoose'] as const);
+      world.records.tasks
+        .filter(({goalId}) => goalId === id && fate === 'delete')
+        .forEach(({title}) => this.expected.delete(title));
+      await this.act(({goals}) => goals.deleteGoal(id, fate));
+    } else if (roll < 11) {
+      await this.act(({goals}) =>
+        goals.saveGoal({title: 'Goal', colour: 'teal'}),
+      );
+    } else {
+      await this.act(({goals}) =>
+        goals.saveTask({...fields(), title: this.newTitle()}),
+      );
+    }
+  }
+
+  private async check() {
+    const {world, random} = this;
+    const day = this.today;
+    const rows = confirmedRowsOf(world.records, day).filter(({task}) =>
+      random.chance(task.status === 'open' ? 0.4 : 0.1),
+    );
+    // The screen may still show yesterday when the tap lands.
+    world.now += random.chance(0.1) ? 6 * HOUR : 0;
+    for (const {item, task} of rows) {
+      if (world.planner.state.readClock().today === day) {
+        this.expected.set(task.title, task.status === 'open');
+        this.counts.checks++;
+      }
+      await this.act(({checks}) => checks.toggle(item.id));
+    }
+  }
+
+  private async comeBack(hours: number) {
+    this.world.now += hours * HOUR;
+    if (this.random.chance(0.3)) {
+      this.counts.restarts++;
+      await this.world.launch();
+    } else {
+      await this.world.returnAt();
+    }
+    await this.afterAction();
+    if (this.world.state.layers.length > 0) {
+      await this.review();
+    }
+  }
+
+  /** The clock is wrong by months for a moment, and a month is begun under it. */
+  async liveThroughWrongClock() {
+    await this.comeBack(24 * 90);
+    await this.comeBack(-24 * 90);
+    expect(
+      viewGoals(this.world.records, this.world.state.moment)!.isAheadOfClock,
+    ).toBe(true);
+    await this.act(({months}) => months.returnToClock());
+  }
+
+  async live(days: number) {
+    const {world, random} = this;
+    await this.act(({months}) =>
+      months.startFirst(
+        world.records.settings.onboarded
+          ? []
+          : [this.newGoal(), this.newGoal()],
+        false,
+      ),
+    );
+    for (const end = world.now + days * 24 * HOUR; world.now < end; ) {
+      if (random.chance(0.02)) {
+        this.counts.trips++;
+        world.zone = random.pick(ZONES);
+      }
+      await this.comeBack(random.chance(0.03) ? 80 : 3 + random.below(12));
+      await this.editSomething();
+      if (
+        confirmedRowsOf(world.records, this.today).length === 0 &&
+        random.chance(0.5)
+      ) {
+        await this.plan(this.today);
+      }
+      if (canReviewEarly(world.records, this.today) && random.chance(0.4)) {
+        await this.review();
+      }
+      if (world.state.moment.time > '15:00' && random.chance(0.8)) {
+        await this.plan(dateAfter(this.today, 1));
+      }
+      await this.check();
+    }
+  }
+}
