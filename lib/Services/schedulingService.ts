@@ -94,7 +94,12 @@ export function createSchedulingService({
         style === 'afterDelivery' ? [] : await owedIds(time),
       );
     },
+    // Tried twice: a reminder left behind would go on arriving until the app is next opened.
     cancel: kind =>
-      allOrFirstError(REMINDER_IDS[kind].map(id => reminders.cancel(id))),
+      allOrFirstError(
+        REMINDER_IDS[kind].map(id =>
+          reminders.cancel(id).catch(() => reminders.cancel(id)),
+        ),
+      ),
   };
 }

@@ -172,6 +172,19 @@ test('R6: a failure is logged, spares the other reminder, and is retried on fore
   expect(walls(world, 'evening')).toEqual([`${TODAY} 20:00`]);
 });
 
+test('a rejected cancellation is tried again at once, and reported if that fails too', async () => {
+  const world = await start();
+  const {cancel} = spies(world);
+  cancel.mockRejectedValueOnce(new Error('Refused'));
+  await world.do(({settings}) => settings.change({eveningReminder: false}));
+  expect([walls(world, 'evening'), world.state.reminderReport.evening]).toEqual(
+    [[], 'off'],
+  );
+  cancel.mockRejectedValue(new Error('Refused'));
+  await world.do(({settings}) => settings.change({monthEndReminder: false}));
+  expect(world.state.reminderReport.monthEnd).toBe('failed');
+});
+
 describe('R8', () => {
   test('a tap waits for the data, and is judged by when it was made', async () => {
     const world = await start();

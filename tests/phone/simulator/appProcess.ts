@@ -1,0 +1,46 @@
+import {noAds} from '../../../lib/Compat/noAds';
+import {createZoneSafeClock} from '../../../lib/Compat/zoneSafeClock';
+import {createPlanner} from '../../../lib/Services/plannerService';
+import {ManualHost} from '../../support/manualHost';
+import {newId} from '../../support/moments';
+import {offsetIn} from '../../support/zones';
+import {nativeModule} from './nativeModule';
+import type {Phone} from './phone';
+import {connectAdapter, type Runtime} from './runtime';
+
+export type AppProcess = ReturnType<typeof startProcess>;
+
+/** Does what index.js does, in a new process that has no screen yet. */
+export function startProcess(phone: Phone) {
+  // Like Hermes, this engine stays in the zone that it started in.
+  const engineZone = phone.zone;
+  const engine = {
+    now: () => phone.now,
+    offsetAt: (instant: number) => offsetIn(engineZone, instant),
+  };
+  const zoneId = () => phone.zone;
+  const clock = phone.parts.zoneSafeClock
+    ? createZoneSafeClock(engine, zoneId)
+    : {...engine, zoneId};
+
+  const status = {alive: true, hasScreen: false};
+  const runtime: Runtime = {
+    nativeModule: nativeModule(phone, () => status.alive),
+    headlessTasks: new Map(),
+    listeners: new Map(),
+    openAppSettings: () => phone.openedSettings.push('app'),
+  };
+  const host = new ManualHost();
+  host.setForeground(false);
+  const planner = createPlanner({
+    ...connectAdapter(phone.os, runtime, clock),
+    storage: phone.storage,
+    clock,
+    host,
+    ads: noAds,
+    feedback: {play() {}, vibrate() {}},
+    deviceLocale: () => ({language: phone.language, uses24Hours: true}),
+    newId,
+  });
+  return {status, runtime, host, planner};
+}

@@ -1,0 +1,332 @@
+import {createMemoryStorage} from '../../../lib/Compat/Memory/memoryStorage';
+import type {Planner} from '../../../lib/Services/plannerService';
+import type {Language, Records, Settings} from '../../../types/records';
+import type {Permission, ReminderKind} from '../../../types/reminders';
+import {
+  asStored,
+  BOTH_ON,
+  records,
+  SEOUL,
+  task,
+  TODAY,
+} from '../../support/builders';
+import {settle} from '../../support/manualHost';
+import {MINUTE, wallIn, whenIn} from '../../support/zones';
+import {androidAlarms} from './androidAlarms';
+import {startProcess, type AppProcess} from './appProcess';
+import {KIT, type Device, type KitNotification, type Os} from './device';
+import {iosAlarms} from './iosAlarms';
+import {SHIPPED, type Parts} from './shipped';
+
+const EVENT = 'app.notifee.notification-event';
+
+export interface Delivery {
+  kind: ReminderKind;
+  title: string;
+  at: number;
+  wall: string;
+  audible: boolean;
+}
+
+export interface PhoneOptions {
+  at?: string;
+  zone?: string;
+  settings?: Partial<Settings>;
+  stored?: Records;
+  /** Takes a shipped part away, to show that the tests notice. */
+  parts?: Partial<Parts>;
+}
+
+/** A phone with the app installed, both reminders on and permission granted, not yet opened. */
+export class Phone implements Device {
+  zone;
+  /** How far the device's clock is from the true time. */
+  private skew = 0;
+  private trueTime;
+  language: Language = 'en';
+  permission: Permission = 'granted';
+  answer: Permission = 'granted';
+  exact = true;
+  skipsHeadless = false;
+  lateness: (id: string) => number = () => 40 * MINUTE;
+  rejects: (call: string) => boolean = () => false;
+
+  parts;
+  storage;
+  alarms;
+  channels = new Map<
+    string,
+    {name: string; sound?: string; blocked: boolean}
+  >();
+  tray = new Map<string, KitNotification>();
+  initialNotification: object | null = null;
+  process?: AppProcess;
+  private isForceStopped = false;
+  private lastTapped?: KitNotification;
+
+  deliveries: Delivery[] = [];
+  openedSettings: string[] = [];
+  prompts = 0;
+
+  constructor(
+    readonly os: Os,
+    {
+      at = `${TODAY} 10:00`,
+      zone = SEOUL,
+      settings,
+      stored,
+      parts,
+    }: PhoneOptions = {},
+  ) {
+    this.zone = zone;
+    this.trueTime = whenIn(zone, at);
+    this.parts = {...SHIPPED, ...parts};
+    this.storage = createMemoryStorage(
+      asStored(
+        stored ??
+          records({
+            month: at.slice(0, 7),
+            tasks: [task('A')],
+            settings: {...BOTH_ON, ...settings},
+          }),
+      ),
+    );
+    this.alarms =
+      os === 'android'
+        ? androidAlarms(this)
+        : iosAlarms(this, this.parts.iosPatch);
+    // The library's validators read the clock for themselves.
+    Date.now = () => this.now;
+  }
+
+  get now() {
+    return this.trueTime + this.skew;
+  }
+
+  get state() {
+    return this.process!.planner.state.getState();
+  }
+
+  get isAppInFront() {
+    return this.process?.host.isForeground() ?? false;
+  }
+
+  /** When each reminder of a kind arrived, by the wall clock where the phone then was. */
+  arrivals = (kind: ReminderKind) =>
+    this.deliveries.filter(each => each.kind === kind).map(({wall}) => wall);
+
+  // What the system does
+
+  display(notification: KitNotification) {
+    const channel = this.channels.get(notification.android?.channelId ?? '');
+    if (this.permission !== 'granted') {
+      return;
+    }
+    if (this.os === 'ios' || channel?.blocked === false) {
+      const audible =
+        (this.os === 'ios' ? notification.ios?.sound : channel?.sound) ===
+        'default';
+      this.tray.set(notification.id, notification);
+      this.deliveries.push({
+        kind: notification.data.kind,
+        title: notification.title,
+        at: this.now,
+        wall: wallIn(this.zone, this.now),
+        audible,
+      });
+    }
+    // No JavaScript runs for a delivery in the background on iOS.
+    if (this.os === 'android' || this.isAppInFront) {
+      this.emit(KIT.delivered, {notification});
+    }
+  }
+
+  emit(type: number, detail: object) {
+    if (this.isAppInFront || this.os === 'ios') {
+      this.process?.runtime.listeners.get(
+        this.isAppInFront ? EVENT : `${EVENT}-background`,
+      )?.({type, detail});
+    } else {
+      this.runHeadless(EVENT, {type, detail});
+    }
+  }
+
+  private runHeadless(name: string, data?: object) {
+    if (
+      this.os === 'android' &&
+      !this.isForceStopped &&
+      (this.isAppInFront || !this.skipsHeadless)
+    ) {
+      this.process ??= startProcess(this);
+      this.process.runtime.headlessTasks.get(name)!()(data);
+    }
+  }
+
+  private async broadcast(action: string) {
+    if (this.parts.receiverActions.includes(action)) {
+      this.runHeadless(this.parts.receiverTask);
+    }
+    await this.pass(0);
+  }
+
+  private idle() {
+    return this.process?.host.idle() ?? settle();
+  }
+
+  async pass(ms: number) {
+    const end = this.trueTime + ms;
+    await this.idle();
+    for (;;) {
+      const alarms = this.alarms.upcoming();
+      const untilEvent = Math.max(
+        0,
+        Math.min(
+          this.process?.host.untilNextTimer() ?? Infinity,
+          ...alarms.map(({at}) => at - this.now),
+        ),
+      );
+      const step = Math.min(untilEvent, end - this.trueTime);
+      this.trueTime += step;
+      alarms.filter(({at}) => at <= this.now).forEach(({fire}) => fire());
+      this.process?.host.elapse(step);
+      if (step < untilEvent) {
+        return;
+      }
+      await this.idle();
+    }
+  }
+
+  passUntil = (wall: string) => this.pass(whenIn(this.zone, wall) - this.now);
+
+  // What the user does
+
+  async open() {
+    this.isForceStopped = false;
+    const {status, host, planner} = (this.process ??= startProcess(this));
+    host.setForeground(true);
+    if (!status.hasScreen) {
+      status.hasScreen = true;
+      planner.lifecycle.start();
+    }
+    await this.pass(0);
+    return this;
+  }
+
+  async do(action: (planner: Planner) => unknown) {
+    action(this.process!.planner);
+    await this.pass(0);
+  }
+
+  async leave() {
+    this.process?.host.setForeground(false);
+    await this.idle();
+  }
+
+  kill() {
+    if (this.process) {
+      this.process.status.alive = false;
+      this.process = undefined;
+    }
+    this.initialNotification = null;
+  }
+
+  forceStop() {
+    this.kill();
+    this.alarms.disarm();
+    this.isForceStopped = true;
+  }
+
+  async reboot(offMs = MINUTE) {
+    this.kill();
+    this.alarms.disarm();
+    this.trueTime += offMs;
+    if (!this.isForceStopped) {
+      this.alarms.restore();
+    }
+    await this.pass(0);
+  }
+
+  async update() {
+    this.kill();
+    this.alarms.disarm();
+    await this.broadcast('MY_PACKAGE_REPLACED');
+  }
+
+  async travel(zone: string) {
+    this.zone = zone;
+    await this.broadcast('TIMEZONE_CHANGED');
+  }
+
+  async setClockOffBy(skew: number) {
+    this.skew = skew;
+    // Android fires at once any alarm that the clock has jumped over.
+    await this.pass(0);
+    await this.broadcast('TIME_SET');
+  }
+
+  async setLanguage(language: Language) {
+    this.language = language;
+    await this.broadcast('LOCALE_CHANGED');
+  }
+
+  // The next three happen in the system's settings, with the app in the background.
+
+  async setPermission(permission: Permission) {
+    await this.leave();
+    this.permission = permission;
+    if (this.os === 'android') {
+      if (permission === 'denied') {
+        this.kill();
+      }
+      this.emit(KIT.appBlocked, {blocked: permission === 'denied'});
+    }
+    await this.pass(0);
+  }
+
+  async blockChannel(id: string, blocked: boolean) {
+    await this.leave();
+    this.channels.get(id)!.blocked = blocked;
+    this.emit(KIT.channelBlocked, {channel: {id}});
+    await this.pass(0);
+  }
+
+  async setExact(exact: boolean) {
+    await this.leave();
+    this.exact = exact;
+    if (!exact) {
+      // Android stops the app, cancels its exact alarms and tells it nothing.
+      this.kill();
+      this.alarms.disarm();
+    } else if (!this.isForceStopped) {
+      this.alarms.restore();
+    }
+    await this.pass(0);
+  }
+
+  /** The tap is kept as the initial notification and also sent as an event, here `eventDelayMs` later. */
+  async tap(kind: ReminderKind, eventDelayMs = 0) {
+    const notification = [...this.tray.values()].find(
+      ({data}) => data.kind === kind,
+    )!;
+    const detail = {notification, pressAction: {id: 'default'}};
+    this.tray.delete(notification.id);
+    this.lastTapped = notification;
+    this.initialNotification = detail;
+    this.process ??= startProcess(this);
+    const sendEvent = () => this.emit(KIT.press, detail);
+    if (eventDelayMs === 0) {
+      sendEvent();
+    } else {
+      this.process.host.after(eventDelayMs, sendEvent);
+    }
+    await this.open();
+  }
+
+  /** Android starts the app again with the intent of the last tap, which has lost its press action. */
+  async reopenFromRecents() {
+    this.kill();
+    this.initialNotification =
+      this.os === 'android' ? {notification: this.lastTapped} : null;
+    await this.open();
+  }
+}

@@ -1,0 +1,186 @@
+import {screen} from '@testing-library/react-native';
+import {doneTask, goal, records, task, TODAY} from '../support/builders';
+import {back, button, field, open, press, tap, type} from './driver';
+
+const running = records({
+  goals: [goal('Run'), goal('Read')],
+  tasks: [doneTask('Shoes', {goalId: 'Run'}), task('Jog', {goalId: 'Run'})],
+  lists: {[TODAY]: ['Jog']},
+});
+
+async function inGoal() {
+  const world = await open(running);
+  await tap('tab', 'Goals');
+  await press('Run');
+  return world;
+}
+
+test('Goal Detail lists open tasks first, and the editor saves every field', async () => {
+  const world = await inGoal();
+  expect(
+    screen.getAllByText(/^(Jog|Shoes)$/).map(text => text.props.children),
+  ).toEqual(['Jog', 'Shoes']);
+  await press('Jog');
+  await type('Task title', '  <b>Sprint</b> ');
+  await tap('radio', 'No goal');
+  await tap('radio', 'High');
+  await press('Choose a due date');
+  await press('Previous month');
+  await press('Tuesday, December 15');
+  await press('Save');
+  expect(world.stored.tasks![1]).toMatchObject({
+    title: '<b>Sprint</b>',
+    goalId: null,
+    priority: 'high',
+    dueDate: '2026-12-15',
+  });
+  await press('Back to Goals');
+  expect(button('<b>Sprint</b>')).toHaveTextContent(/Due Dec 15, 2026/);
+});
+
+test.each([
+  ['\u200b ', 'Enter a title.'],
+  ['가'.repeat(81), 'Too long. Use 80 characters or fewer.'],
+])(
+  'T1: a refused title stays in its field, beside its error',
+  async (typed, error) => {
+    const world = await inGoal();
+    await press('Add task');
+    await type('Task title', typed);
+    expect([
+      screen.queryByText(error),
+      field('Task title').props.maxLength,
+    ]).toEqual([null, undefined]);
+    await press('Save');
+    expect(screen.getByRole('alert')).toHaveTextContent(error);
+    expect([
+      field('Task title').props.value,
+      world.records.tasks.length,
+    ]).toEqual([typed, 2]);
+    await type('Task title', `${'a'.repeat(79)}👨‍👩‍👧‍👦`);
+    await press('Save');
+    expect(world.records.tasks).toHaveLength(3);
+  },
+);
+
+test('first launch marks the title at fault, and needs a goal for typed tasks', async () => {
+  const world = await open();
+  await type('Goal 1', 'a'.repeat(61));
+  await press('Add task to goal 2');
+  await type('Goal 2, task 1', 'Orphan');
+  await press('Start month');
+  expect(
+    screen.getAllByRole('alert').map(alert => alert.props.children),
+  ).toEqual([
+    'Too long. Use 60 characters or fewer.',
+    'Enter a title.',
+    'Correct the marked titles first.',
+  ]);
+  expect(world.stored).toEqual({});
+});
+
+test('deleting a task asks first', async () => {
+  const world = await inGoal();
+  await press('Jog');
+  await press('Delete task');
+  await press('Cancel');
+  expect(world.records.tasks).toHaveLength(2);
+  await press('Delete task');
+  await press('Delete');
+  expect([
+    world.stored.tasks!.length,
+    world.stored.planItems,
+    world.state.layers,
+  ]).toEqual([1, [], []]);
+});
+
+test.each([
+  ['Delete tasks too', []],
+  ['Move tasks to No goal', [null, null]],
+])('deleting a goal: %s', async (answer, goalIds) => {
+  const world = await inGoal();
+  await press('Delete goal');
+  await press(answer);
+  expect(world.stored.tasks!.map(({goalId}) => goalId)).toEqual(goalIds);
+  expect(world.stored.goals).toMatchObject([{title: 'Read', order: 0}]);
+  expect(button('Add goal')).toBeEnabled();
+});
+
+test('a goal is added in a colour not yet used, and can be renamed and recoloured', async () => {
+  const world = await open(running);
+  await tap('tab', 'Goals');
+  await press('Add goal');
+  await type('Goal title', 'Cook');
+  await press('Save');
+  expect(world.stored.goals![2]).toMatchObject({
+    title: 'Cook',
+    colour: 'green',
+    order: 2,
+  });
+  await press('Cook');
+  await press('Edit goal');
+  await type('Goal title', 'Bake');
+  await tap('radio', 'Teal');
+  await press('Save');
+  expect(screen.getByRole('heading', {name: 'Bake'})).toBeVisible();
+  expect(world.stored.goals![2].colour).toBe('teal');
+});
+
+test('back closes the top layer, asks before losing text, and leaves the app only from Today', async () => {
+  const world = await inGoal();
+  await press('Add task');
+  await type('Task title', 'Stretch');
+  await back();
+  expect(screen.getByText('Discard what you entered?')).toBeVisible();
+  await back();
+  expect(field('Task title')).toHaveDisplayValue('Stretch');
+  await back();
+  await press('Discard');
+  expect([world.state.layers, world.state.openGoalId]).toEqual([[], 'Run']);
+  await back();
+  expect([world.state.tab, world.state.openGoalId]).toEqual(['goals', null]);
+  await back();
+  expect([world.state.tab, await back()]).toEqual(['today', false]);
+});
+
+describe('Month Review', () => {
+  test('carried goals count toward the three, and a typed goal is never hidden to make room', async () => {
+    const world = await open(running, {at: '2027-02-01 09:00'});
+    expect([
+      screen.queryByRole('button', {name: 'Close'}),
+      await back(),
+    ]).toEqual([null, false]);
+    await tap('switch', 'Carry into next month: Read');
+    await type('Goal 2', 'Cook');
+    await type('Goal 3', 'Swim');
+    await tap('switch', 'Carry into next month: Read');
+    expect(screen.getByDisplayValue('Swim')).toBeVisible();
+    expect(button('Begin month')).toBeDisabled();
+    await type('Goal 3', '');
+    await press('Begin month');
+    expect(world.stored.goals!.slice(2).map(({title}) => title)).toEqual([
+      'Run',
+      'Read',
+      'Swim',
+    ]);
+  });
+
+  test('M3: opened early it can be dismissed, and beginning leads to the plan', async () => {
+    await open(running, {at: '2027-01-31 20:00'});
+    await press('Review month');
+    await press('Close');
+    await press('Review month');
+    await press('Begin month');
+    expect(screen.getByText('Monday, February 1')).toBeVisible();
+    expect(button('Confirm')).toBeEnabled();
+  });
+
+  test('M5: Goals offers the way back from a month that is far ahead', async () => {
+    await open(records({month: '2027-06'}));
+    await tap('tab', 'Goals');
+    await press('Return to January 2027');
+    await press('Return');
+    expect(screen.getByText('January 2027')).toBeVisible();
+    expect(screen.queryByText(/your clock says/)).toBeNull();
+  });
+});
