@@ -11,7 +11,7 @@ import {HOUR_MS, instantAt, wallClockAt} from '../Helpers/wallClockHelper';
 
 const MONTH_ENDS_AHEAD = 12;
 // Ids come from a fixed ring, so every id ever used can be cancelled whatever the clock did.
-// The spare place keeps a month end that has just fired, or is running late, from being replaced.
+// The spare place keeps a month end that has just fired from being created again under its id.
 const MONTH_END_RING = MONTH_ENDS_AHEAD + 1;
 /** A reminder held back for longer than this is no longer worth showing. */
 export const LATE_LIMIT_MS = 3 * HOUR_MS;

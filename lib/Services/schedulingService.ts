@@ -28,22 +28,29 @@ export function createSchedulingService({
   clock,
   host,
 }: Ports): SchedulingService {
-  /** The ids of alarms that are running late and must still arrive. */
-  async function owedIds(time: WallTime): Promise<string[]> {
-    const late = await reminderSystem.lateAlarms().catch(error => {
-      host.logError('Listing late alarms failed', error);
-      return [];
-    });
+  /** A late alarm cannot be left to the system: listed is not armed, and the run replaces it anyway. */
+  async function showIfLate(kind: ReminderKind, time: WallTime): Promise<void> {
+    const late = await reminderSystem.lateAlarms();
     const moment = readMoment(clock);
-    return late
-      .filter(alarm => isStillOwed(alarm, time, moment))
-      .map(alarm => alarm.id);
+    const owed = late.find(
+      alarm =>
+        REMINDER_IDS[kind].includes(alarm.id) &&
+        isStillOwed(alarm, time, moment),
+    );
+    if (owed) {
+      await reminderSystem.showNow({id: owed.id, kind});
+    }
+  }
+
+  /** Tried twice: a reminder left behind would go on arriving until the app is next opened. */
+  function cancel(id: string): Promise<void> {
+    return reminders.cancel(id).catch(() => reminders.cancel(id));
   }
 
   async function replace(reminder: Reminder, style: RunStyle): Promise<void> {
     try {
       if (style === 'reschedule') {
-        await reminders.cancel(reminder.id);
+        await cancel(reminder.id);
       }
     } finally {
       await reminders.schedule(reminder);
@@ -54,7 +61,6 @@ export function createSchedulingService({
     kind: ReminderKind,
     time: WallTime,
     style: RunStyle,
-    owed: readonly string[],
   ): Promise<void> {
     const wanted = wantedReminders(
       kind,
@@ -62,44 +68,33 @@ export function createSchedulingService({
       readMoment(clock),
       reminderSystem.repeatsByTimeOfDay,
     );
-    const unwanted = REMINDER_IDS[kind].filter(
-      id => !owed.includes(id) && wanted.every(reminder => reminder.id !== id),
+    const unwanted = REMINDER_IDS[kind].filter(id =>
+      wanted.every(reminder => reminder.id !== id),
     );
     try {
       await allOrFirstError([
-        // A late evening alarm shares its id with tomorrow's, so it is shown before it is replaced.
-        ...wanted
-          .filter(({id}) => owed.includes(id))
-          .map(reminder => reminderSystem.showNow(reminder)),
-        // A listed alarm may not be armed, so each is created again.
         ...wanted.map(reminder => replace(reminder, style)),
-        ...unwanted.map(id => reminders.cancel(id)),
+        ...unwanted.map(cancel),
       ]);
     } catch (error) {
       if (wanted[0].at > clock.now()) {
         throw error;
       }
       // The first instant passed while we worked, so the system refused it.
-      await arm(kind, time, style, []);
+      await arm(kind, time, style);
     }
   }
 
   return {
     async schedule(kind, time, style) {
       // An alarm that has just fired can still be listed, and is not late.
-      await arm(
-        kind,
-        time,
-        style,
-        style === 'afterDelivery' ? [] : await owedIds(time),
-      );
+      if (style !== 'afterDelivery') {
+        await showIfLate(kind, time).catch(error =>
+          host.logError('Showing a late reminder failed', error),
+        );
+      }
+      await arm(kind, time, style);
     },
-    // Tried twice: a reminder left behind would go on arriving until the app is next opened.
-    cancel: kind =>
-      allOrFirstError(
-        REMINDER_IDS[kind].map(id =>
-          reminders.cancel(id).catch(() => reminders.cancel(id)),
-        ),
-      ),
+    cancel: kind => allOrFirstError(REMINDER_IDS[kind].map(cancel)),
   };
 }

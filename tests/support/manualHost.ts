@@ -1,8 +1,8 @@
+import {setImmediate} from 'node:timers/promises';
 import type {Host} from '../../types/ports';
 
 /** Lets every promise that can settle do so. */
-export const settle = () => new Promise(resolve => realSetImmediate(resolve));
-const realSetImmediate = require('node:timers').setImmediate;
+export const settle = () => setImmediate();
 
 /** A host whose time passes, and whose frames are drawn, only when a test says so. */
 export class ManualHost implements Host {
