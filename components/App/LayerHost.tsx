@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {usePlannerState} from '../../lib/Hooks/usePlanner';
 import type {Layer} from '../../types/navigation';
 import {AddTaskModal} from '../Modals/AddTaskModal';
@@ -11,7 +11,16 @@ import {QuestionModal} from '../Modals/QuestionModal';
 import {TaskEditorModal} from '../Modals/TaskEditorModal';
 import {TapShield} from './TapShield';
 
-function modalFor(layer: Layer, below: Layer | undefined): ReactNode {
+interface LayerModalProps {
+  layer: Layer;
+  below: Layer | undefined;
+}
+
+// Memoised, so that a sheet opening does not draw the plan beneath it again.
+const LayerModal = memo(function ModalOfKind({
+  layer,
+  below,
+}: LayerModalProps): ReactNode {
   switch (layer.kind) {
     case 'plan':
       return <PlanModal day={layer.day} movedFrom={layer.movedFrom} />;
@@ -28,7 +37,7 @@ function modalFor(layer: Layer, below: Layer | undefined): ReactNode {
     case 'question':
       return <QuestionModal question={layer.question} />;
   }
-}
+});
 
 export function LayerHost(): ReactNode {
   const layers = usePlannerState(state => state.layers);
@@ -41,7 +50,7 @@ export function LayerHost(): ReactNode {
           <IsTopLayerContext
             key={layer.kind}
             value={index === layers.length - 1}>
-            {modalFor(layer, layers[index - 1])}
+            <LayerModal layer={layer} below={layers[index - 1]} />
           </IsTopLayerContext>
         ))}
       <TapShield

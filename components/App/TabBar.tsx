@@ -1,7 +1,7 @@
 import {faBullseye} from '@fortawesome/free-solid-svg-icons/faBullseye';
 import {faGear} from '@fortawesome/free-solid-svg-icons/faGear';
 import {faListCheck} from '@fortawesome/free-solid-svg-icons/faListCheck';
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import styled from 'styled-components/native';
 import {useSafeAreaInsets} from '../../lib/Compat/safeArea';
 import {usePlanner} from '../../lib/Hooks/usePlanner';
@@ -18,7 +18,9 @@ interface TabBarProps {
   current: Tab;
 }
 
-export function TabBar({current}: TabBarProps): ReactNode {
+export const TabBar = memo(function FooterTabs({
+  current,
+}: TabBarProps): ReactNode {
   const {navigation} = usePlanner();
   const {t} = useWording();
   const {bottom} = useSafeAreaInsets();
@@ -41,7 +43,7 @@ export function TabBar({current}: TabBarProps): ReactNode {
       })}
     </Bar>
   );
-}
+});
 
 const Bar = styled.View`
   flex-direction: row;

@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {surface} from '../../lib/Compat/surface';
 import {useBack} from '../../lib/Hooks/useBack';
 import {usePlanner, usePlannerState} from '../../lib/Hooks/usePlanner';
+import {useTrailingValue} from '../../lib/Hooks/useTrailingValue';
 import {findGoal} from '../../lib/Rules/progressRules';
 import {Fill} from '../../styles/layout';
 import {GoalDetailScreen} from '../Screens/GoalDetailScreen';
@@ -22,6 +23,8 @@ const SCREENS = {
 export function Tabs(): ReactNode {
   const {navigation} = usePlanner();
   const tab = usePlannerState(state => state.tab);
+  // The footer answers in the next frame, and the screen follows.
+  const shownTab = useTrailingValue(tab);
   const goal = usePlannerState(state =>
     findGoal(state.records, state.openGoalId),
   );
@@ -36,9 +39,11 @@ export function Tabs(): ReactNode {
   return (
     <Fill {...surface.coveredProps(isCovered)}>
       <Fill role="main">
-        {goal ? <GoalDetailScreen goal={goal} /> : SCREENS[tab]}
+        {goal ? <GoalDetailScreen goal={goal} /> : SCREENS[shownTab]}
       </Fill>
-      {tab !== 'settings' && !goal && !isCovered && <AdBanner screen={tab} />}
+      {shownTab !== 'settings' && !goal && !isCovered && (
+        <AdBanner screen={shownTab} />
+      )}
       <TabBar current={tab} />
       {celebration && <Celebration kind={celebration} />}
     </Fill>

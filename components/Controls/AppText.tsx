@@ -1,11 +1,13 @@
 import type {ReactNode} from 'react';
-import {Text, type TextProps} from 'react-native';
+import {StyleSheet, Text, type TextProps, type TextStyle} from 'react-native';
 import {surface} from '../../lib/Compat/surface';
 import {COLOURS, TYPE, type Colour} from '../../styles/theme';
 
+type Variant = keyof typeof TYPE;
+
 interface AppTextProps extends TextProps {
   children: string;
-  variant?: keyof typeof TYPE;
+  variant?: Variant;
   colour?: Colour;
   centred?: boolean;
 }
@@ -18,21 +20,27 @@ export function AppText({
   style,
   ...props
 }: AppTextProps): ReactNode {
-  const {size, weight} = TYPE[variant];
   return (
     <Text
       {...surface.textProps(children)}
       {...props}
-      style={[
-        BASE,
-        surface.textStyle(size),
-        {fontWeight: weight, color: COLOURS[colour]},
-        centred && CENTRED,
-        style,
-      ]}
+      style={[styleOf(variant, colour), centred && styles.centred, style]}
     />
   );
 }
 
-const BASE = {flexShrink: 1};
-const CENTRED = {textAlign: 'center'} as const;
+const styles = StyleSheet.create({centred: {textAlign: 'center'}});
+const textStyles: Record<string, TextStyle> = {};
+
+/** Each combination is compiled once, when it is first drawn. */
+function styleOf(variant: Variant, colour: Colour): TextStyle {
+  const {size, weight} = TYPE[variant];
+  return (textStyles[`${variant} ${colour}`] ??= StyleSheet.create({
+    text: {
+      ...surface.textStyle(size),
+      flexShrink: 1,
+      fontWeight: weight,
+      color: COLOURS[colour],
+    },
+  }).text);
+}

@@ -1,5 +1,5 @@
 import {faCheck} from '@fortawesome/free-solid-svg-icons/faCheck';
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import styled from 'styled-components/native';
 import type {ListRow} from '../../lib/Rules/dayListRules';
 import {COLOURS} from '../../styles/theme';
@@ -7,13 +7,14 @@ import {Icon} from './Icon';
 import {PickSummary} from './PickSummary';
 import {TouchableRow} from './TouchableRow';
 
-interface CheckRowProps {
-  row: ListRow;
+interface CheckRowProps extends ListRow {
   onToggle(itemId: string): void;
 }
 
-export function CheckRow({
-  row: {item, task, goal},
+export const CheckRow = memo(function TodayRow({
+  item,
+  task,
+  goal,
   onToggle,
 }: CheckRowProps): ReactNode {
   const checked = task.status === 'done';
@@ -28,7 +29,7 @@ export function CheckRow({
       <PickSummary picked={{reason: item.reason, day: item.date, task, goal}} />
     </TouchableRow>
   );
-}
+});
 
 const Box = styled.View<{$checked: boolean}>`
   width: 20px;

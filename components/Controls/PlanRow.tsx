@@ -1,5 +1,5 @@
 import {faCircleMinus} from '@fortawesome/free-solid-svg-icons/faCircleMinus';
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import styled from 'styled-components/native';
 import {useWording} from '../../lib/Hooks/useWording';
 import type {ListRow} from '../../lib/Rules/dayListRules';
@@ -9,13 +9,14 @@ import {PickSummary} from './PickSummary';
 import {SwipeRow} from './SwipeRow';
 import {Tag} from './Tag';
 
-interface PlanRowProps {
-  row: ListRow;
+interface PlanRowProps extends ListRow {
   onRemove(itemId: string): void;
 }
 
-export function PlanRow({
-  row: {item, task, goal},
+export const PlanRow = memo(function RemovableRow({
+  item,
+  task,
+  goal,
   onRemove,
 }: PlanRowProps): ReactNode {
   const {t} = useWording();
@@ -49,7 +50,7 @@ export function PlanRow({
       {line}
     </SwipeRow>
   );
-}
+});
 
 const Line = styled.View`
   ${listRow}

@@ -1,5 +1,5 @@
-import {useRef, useState, type ReactNode} from 'react';
-import {Animated} from 'react-native';
+import {useState, type ReactNode} from 'react';
+import {Animated, Dimensions} from 'react-native';
 import styled from 'styled-components/native';
 import {GestureDetector, usePanGesture} from '../../lib/Compat/gestures';
 import {surface} from '../../lib/Compat/surface';
@@ -30,7 +30,6 @@ export function SwipeRow({
 }: SwipeRowProps): ReactNode {
   const [offset] = useState(() => new Animated.Value(0));
   const [isSliding, setSliding] = useState(false);
-  const width = useRef(0);
   const {useNativeDriver} = surface;
 
   const pan = usePanGesture({
@@ -48,7 +47,7 @@ export function SwipeRow({
         Math.abs(translationX) >= REMOVE_DISTANCE / 2
       ) {
         Animated.timing(offset, {
-          toValue: direction * width.current,
+          toValue: direction * Dimensions.get('window').width,
           duration: LEAVE_MS,
           useNativeDriver,
         }).start(onSwipedAway);
@@ -63,10 +62,7 @@ export function SwipeRow({
   });
 
   return (
-    <Track
-      onLayout={({nativeEvent}) => {
-        width.current = nativeEvent.layout.width;
-      }}>
+    <Track>
       {isSliding && (
         <Underlay aria-hidden>
           <AppText colour="onError">{hint}</AppText>

@@ -9,14 +9,22 @@ interface TaskListProps {
   tasks: readonly Task[];
   header: ReactElement;
   emptyText: string;
+  /** How many rows fit under the header. The rest are drawn after the first frame. */
+  firstRows: number;
 }
 
 /** A screen that ends in a list of tasks, which may be thousands long. */
-export function TaskList({tasks, header, emptyText}: TaskListProps): ReactNode {
+export function TaskList({
+  tasks,
+  header,
+  emptyText,
+  firstRows,
+}: TaskListProps): ReactNode {
   return (
     <FlatList
       data={tasks}
       renderItem={({item}) => <TaskRow task={item} />}
+      initialNumToRender={firstRows}
       windowSize={5}
       ListHeaderComponent={header}
       ListEmptyComponent={<AppText colour="muted">{emptyText}</AppText>}

@@ -1,24 +1,24 @@
-import {faCirclePlus} from '@fortawesome/free-solid-svg-icons/faCirclePlus';
-import type {ReactNode} from 'react';
+import {useCallback, type ReactNode} from 'react';
 import {FlatList} from 'react-native';
 import styled from 'styled-components/native';
 import {isBlank, TASK_TITLE_LIMIT} from '../../lib/Helpers/titleHelper';
+import {useTrailingValue} from '../../lib/Hooks/useTrailingValue';
 import {useDismiss} from '../../lib/Hooks/useDismiss';
-import {usePlanner, usePlannerState} from '../../lib/Hooks/usePlanner';
+import {usePlanner} from '../../lib/Hooks/usePlanner';
 import {usePlanView} from '../../lib/Hooks/usePlanView';
 import {useTitleDraft} from '../../lib/Hooks/useTitleDraft';
 import {useWording} from '../../lib/Hooks/useWording';
-import {findGoal} from '../../lib/Rules/progressRules';
 import {GUTTER} from '../../styles/theme';
 import type {Day} from '../../types/time';
 import {AppText} from '../Controls/AppText';
 import {Button} from '../Controls/Button';
-import {Icon} from '../Controls/Icon';
-import {PickSummary} from '../Controls/PickSummary';
+import {CandidateRow} from '../Controls/CandidateRow';
 import {TitleField} from '../Controls/TitleField';
-import {TouchableRow} from '../Controls/TouchableRow';
 import {LayerFrame} from './LayerFrame';
 import {LayerHeading} from './LayerHeading';
+
+const ROW_HEIGHT = 68;
+const TALLEST_LIST_ROWS = 16;
 
 interface AddTaskModalProps {
   day: Day;
@@ -27,9 +27,9 @@ interface AddTaskModalProps {
 export function AddTaskModal({day}: AddTaskModalProps): ReactNode {
   const {navigation, plan} = usePlanner();
   const {t} = useWording();
-  const goals = usePlannerState(state => state.records.goals);
   const {others} = usePlanView(day);
   const {field, validate} = useTitleDraft('', TASK_TITLE_LIMIT);
+  const isFilled = useTrailingValue(true, false);
   const hasInput = !isBlank(field.value);
   const dismiss = useDismiss('addTask', hasInput);
 
@@ -41,12 +41,15 @@ export function AddTaskModal({day}: AddTaskModalProps): ReactNode {
     }
   }
 
-  function add(taskId: string): void {
-    plan.add(taskId);
-    if (!hasInput) {
-      navigation.close('addTask');
-    }
-  }
+  const add = useCallback(
+    (taskId: string) => {
+      plan.add(taskId);
+      if (!hasInput) {
+        navigation.close('addTask');
+      }
+    },
+    [plan, navigation, hasInput],
+  );
 
   return (
     <LayerFrame shape="sheet" label={t('action.addTask')} onDismiss={dismiss}>
@@ -66,24 +69,24 @@ export function AddTaskModal({day}: AddTaskModalProps): ReactNode {
           <Button label={t('plan.quickAdd')} onPress={quickAdd} />
         </TitleField>
       </Top>
-      <FlatList
-        data={others}
-        keyExtractor={({task}) => task.id}
-        renderItem={({item: {task, reason}}) => (
-          <TouchableRow testID="candidate" onPress={() => add(task.id)}>
-            <PickSummary
-              picked={{reason, day, task, goal: findGoal({goals}, task.goalId)}}
-            />
-            <Icon icon={faCirclePlus} colour="navy" />
-          </TouchableRow>
+      <Candidates $rows={Math.min(others.length, TALLEST_LIST_ROWS)}>
+        {isFilled && (
+          <FlatList
+            data={others}
+            keyExtractor={({task}) => task.id}
+            renderItem={({item}) => (
+              <CandidateRow {...item} day={day} onAdd={add} />
+            )}
+            initialNumToRender={8}
+            windowSize={5}
+            keyboardShouldPersistTaps="handled"
+            ListEmptyComponent={
+              <AppText colour="muted">{t('plan.noOthers')}</AppText>
+            }
+            contentContainerStyle={LIST}
+          />
         )}
-        windowSize={5}
-        keyboardShouldPersistTaps="handled"
-        ListEmptyComponent={
-          <AppText colour="muted">{t('plan.noOthers')}</AppText>
-        }
-        contentContainerStyle={LIST}
-      />
+      </Candidates>
     </LayerFrame>
   );
 }
@@ -94,4 +97,10 @@ const LIST = {padding: GUTTER, paddingTop: 0};
 const Top = styled.View`
   gap: 4px;
   padding: 8px ${GUTTER}px 12px;
+`;
+
+// Sized before its rows are drawn, so that the sheet does not jump.
+const Candidates = styled.View<{$rows: number}>`
+  flex-shrink: 1;
+  height: ${({$rows}) => ($rows + 1) * ROW_HEIGHT}px;
 `;

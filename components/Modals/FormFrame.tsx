@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {ScrollView} from 'react-native';
+import {useTrailingValue} from '../../lib/Hooks/useTrailingValue';
 import {ActionBar, layout} from '../../styles/layout';
 import {LayerFrame} from './LayerFrame';
 import {LayerHeading} from './LayerHeading';
@@ -22,6 +23,8 @@ export function FormFrame({
   actions,
   children,
 }: FormFrameProps): ReactNode {
+  // A sheet takes its height from its content, so only a page can be filled as it rises.
+  const isFilled = useTrailingValue(true, shape === 'sheet');
   return (
     <LayerFrame shape={shape} label={title} onDismiss={onDismiss}>
       <ScrollView
@@ -33,7 +36,7 @@ export function FormFrame({
           variant={shape === 'page' ? 'title' : 'heading'}
           onDismiss={onDismiss}
         />
-        {children}
+        {isFilled && children}
       </ScrollView>
       <ActionBar>{actions}</ActionBar>
     </LayerFrame>

@@ -64,7 +64,7 @@ export function PlanModal({day, movedFrom}: PlanModalProps): ReactNode {
       <View>
         <PlanCounter count={rows.length} target={target} />
         {rows.map(row => (
-          <PlanRow key={row.item.id} row={row} onRemove={plan.remove} />
+          <PlanRow key={row.item.id} {...row} onRemove={plan.remove} />
         ))}
         {isEmpty && others.length === 0 && (
           <EmptyState title={t('plan.noTasks')} hint={t('plan.noTasksHint')} />

@@ -4,7 +4,7 @@ import styled from 'styled-components/native';
 import {usePlanner, usePlannerState} from '../../lib/Hooks/usePlanner';
 import {useWording} from '../../lib/Hooks/useWording';
 import type {TasksFate} from '../../lib/Rules/goalRules';
-import {progressOf} from '../../lib/Rules/progressRules';
+import {progressOf, tasksOfGoal} from '../../lib/Rules/progressRules';
 import {doneLast} from '../../lib/Rules/taskRules';
 import {ActionBar, Stack, WrapRow} from '../../styles/layout';
 import type {Goal} from '../../types/records';
@@ -24,11 +24,7 @@ export function GoalDetailScreen({goal}: GoalDetailScreenProps): ReactNode {
   const {t} = useWording();
   const allTasks = usePlannerState(state => state.records.tasks);
   const tasks = useMemo(
-    () =>
-      doneLast(
-        allTasks.filter(task => task.goalId === goal.id),
-        task => task,
-      ),
+    () => doneLast(tasksOfGoal(allTasks, goal.id), task => task),
     [allTasks, goal.id],
   );
 
@@ -90,7 +86,12 @@ export function GoalDetailScreen({goal}: GoalDetailScreenProps): ReactNode {
   );
   return (
     <>
-      <TaskList tasks={tasks} header={header} emptyText={t('goals.noTasks')} />
+      <TaskList
+        tasks={tasks}
+        header={header}
+        firstRows={8}
+        emptyText={t('goals.noTasks')}
+      />
       <ActionBar>
         <Button
           label={t('action.addTask')}

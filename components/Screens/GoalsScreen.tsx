@@ -58,6 +58,7 @@ export function GoalsScreen(): ReactNode {
     <TaskList
       tasks={looseTasks}
       header={header}
+      firstRows={3}
       emptyText={t('goals.noLoose')}
     />
   );

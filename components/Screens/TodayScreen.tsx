@@ -44,7 +44,7 @@ export function TodayScreen(): ReactNode {
           <View>
             <ProgressRing progress={progress} />
             {rows.map(row => (
-              <CheckRow key={row.item.id} row={row} onToggle={checks.toggle} />
+              <CheckRow key={row.item.id} {...row} onToggle={checks.toggle} />
             ))}
             <LinkButton label={t('today.edit')} onPress={planToday} />
           </View>

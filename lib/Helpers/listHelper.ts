@@ -88,3 +88,16 @@ export function sortedBy<T>(
     .sort((a, b) => a.key - b.key)
     .map(({item}) => item);
 }
+
+/** Remembers a search for as long as its list lives. Lists are never mutated, so it cannot go stale. */
+export function perList<T, Result>(
+  search: (list: readonly T[], key: string) => Result,
+): (list: readonly T[], key: string) => Result {
+  const results = new WeakMap<readonly T[], Map<string, Result>>();
+  return (list, key) => {
+    const known = results.get(list) ?? new Map<string, Result>();
+    const result = known.get(key) ?? search(list, key);
+    results.set(list, known.set(key, result));
+    return result;
+  };
+}

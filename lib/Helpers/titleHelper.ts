@@ -47,5 +47,5 @@ export function titleProblem(
 }
 
 export function isBlank(typed: string): boolean {
-  return titleProblem(typed, Infinity) === 'empty';
+  return !isHugePaste(typed) && !VISIBLE.test(cleanTitle(typed));
 }

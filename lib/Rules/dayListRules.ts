@@ -4,6 +4,7 @@ import {
   findByIds,
   findRecent,
   patchRecord,
+  perList,
   sortedBy,
 } from '../Helpers/listHelper';
 import {candidateTest} from './activeMonthRules';
@@ -23,11 +24,15 @@ export function isConfirmed(records: Records, day: Day): boolean {
   return planOf(records, day)?.state === 'confirmed';
 }
 
-export function itemsOf(records: Records, day: Day): PlanItem[] {
-  return sortedBy(
-    records.planItems.filter(item => item.date === day),
+const itemsOn = perList<PlanItem, readonly PlanItem[]>((items, day) =>
+  sortedBy(
+    items.filter(item => item.date === day),
     item => item.order,
-  );
+  ),
+);
+
+export function itemsOf(records: Records, day: Day): readonly PlanItem[] {
+  return itemsOn(records.planItems, day);
 }
 
 /**

@@ -2,7 +2,7 @@ import type {Goal, Month, Records, Task} from '../../types/records';
 import type {Moment, RuleContext} from '../../types/time';
 import {append, patchRecord} from '../Helpers/listHelper';
 import {firstDayOf, monthOf} from '../Helpers/localDayHelper';
-import {instantAt} from '../Helpers/wallClockHelper';
+import {DAY_MS, instantAt} from '../Helpers/wallClockHelper';
 import {
   activeGoals,
   activeMonth,
@@ -45,10 +45,13 @@ export function looseTasksOf(
     Date.parse(month.startedAt),
     instantAt(firstDayOf(month.id), '00:00', moment),
   );
+  // Comparing text first spares parsing years of instants. A day's margin covers any offset.
+  const earliestDay = new Date(start - DAY_MS).toISOString().slice(0, 10);
   return records.tasks.filter(
-    task =>
-      task.goalId === null &&
-      (task.doneAt === null || Date.parse(task.doneAt) >= start),
+    ({goalId, doneAt}) =>
+      goalId === null &&
+      (doneAt === null ||
+        (doneAt > earliestDay && Date.parse(doneAt) >= start)),
   );
 }
 

@@ -6,7 +6,7 @@ import {
   type Task,
 } from '../../types/records';
 import type {Day, Moment} from '../../types/time';
-import {sortedBy} from '../Helpers/listHelper';
+import {perList, sortedBy} from '../Helpers/listHelper';
 import {shiftDay} from '../Helpers/localDayHelper';
 import {activeGoals, candidateTest} from './activeMonthRules';
 import {isConfirmed, itemsOf} from './dayListRules';
@@ -26,6 +26,10 @@ export interface Candidate {
   task: Task;
   reason: Exclude<Reason, 'added_by_user'>;
 }
+
+const tasksWithStatus = perList<Task, readonly Task[]>((tasks, status) =>
+  tasks.filter(task => task.status === status),
+);
 
 function missed(records: Records, day: Day, tasks: readonly Task[]): Task[] {
   const dayBefore = shiftDay(day, -1);
@@ -69,7 +73,7 @@ export function rankCandidates(
   moment: Moment,
 ): Candidate[] {
   const oldestFirst = sortedBy(
-    records.tasks.filter(candidateTest(records)),
+    tasksWithStatus(records.tasks, 'open').filter(candidateTest(records)),
     task => Date.parse(task.createdAt),
   );
   const byPriority = HIGHEST_FIRST.flatMap(priority =>

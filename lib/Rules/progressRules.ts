@@ -1,6 +1,6 @@
 import type {Goal, Records, Task} from '../../types/records';
 import type {Moment} from '../../types/time';
-import {findRecent, patchRecord} from '../Helpers/listHelper';
+import {findRecent, patchRecord, perList} from '../Helpers/listHelper';
 import {daysBetween} from '../Helpers/localDayHelper';
 import {wallClockAt} from '../Helpers/wallClockHelper';
 
@@ -25,8 +25,12 @@ export function progressOf(tasks: readonly Task[]): Progress {
   };
 }
 
+export const tasksOfGoal = perList<Task, readonly Task[]>((tasks, goalId) =>
+  tasks.filter(task => task.goalId === goalId),
+);
+
 export function goalProgress(tasks: readonly Task[], goalId: string): Progress {
-  return progressOf(tasks.filter(task => task.goalId === goalId));
+  return progressOf(tasksOfGoal(tasks, goalId));
 }
 
 export function idleDays(goal: Goal, moment: Moment): number {

@@ -1,9 +1,8 @@
-import type {Month, Records} from '../../types/records';
+import type {Month, Records, Task} from '../../types/records';
 import type {Moment} from '../../types/time';
 import {firstDayOf, monthOf} from '../Helpers/localDayHelper';
 import {instantAt} from '../Helpers/wallClockHelper';
 import {newMonth} from './activeMonthRules';
-import {moveTasks} from './taskRules';
 
 /** Every goal's month exists, and exactly one month is active. */
 function repairedMonths(
@@ -40,13 +39,13 @@ export function repairRecords(records: Records, moment: Moment): Records {
   ) {
     return records;
   }
-  const goalIds = new Set<string | null>(goals.map(goal => goal.id));
+  const homes = new Set([null, ...goals.map(goal => goal.id)]);
+  const isOrphan = (task: Task): boolean => !homes.has(task.goalId);
   return {
-    ...moveTasks(
-      records,
-      task => (goalIds.has(task.goalId) ? undefined : null),
-      moment.stamp,
-    ),
+    ...records,
+    tasks: tasks.some(isOrphan)
+      ? tasks.map(task => (isOrphan(task) ? {...task, goalId: null} : task))
+      : tasks,
     months: repairedMonths(records, moment),
     settings: settings.onboarded ? settings : {...settings, onboarded: true},
   };
