@@ -44,14 +44,21 @@ export const CAT_COLOURS = {
   ink: COLOURS.navy,
 };
 
+export interface Face {
+  size: number;
+  weight: '400' | '500' | '600' | '700';
+  maxScale?: number;
+}
+
 export const TYPE = {
-  title: {size: 24, weight: '600'},
+  // At double size, one word of a title would be wider than a small phone.
+  title: {size: 24, weight: '600', maxScale: 1.7},
   heading: {size: 20, weight: '700'},
   strong: {size: 16, weight: '600'},
   body: {size: 16, weight: '400'},
   small: {size: 14, weight: '400'},
   label: {size: 13, weight: '500'},
-} as const;
+} satisfies Record<string, Face>;
 
 export const TOUCH_SIZE = 48;
 export const GUTTER = 20;

@@ -2,7 +2,7 @@ import {memo, type ReactNode} from 'react';
 import {usePlannerState} from '../../lib/Hooks/usePlanner';
 import type {Layer} from '../../types/navigation';
 import {AddTaskModal} from '../Modals/AddTaskModal';
-import {CalendarModal} from '../Modals/CalendarModal';
+import {DueDateModal} from '../Modals/DueDateModal';
 import {GoalEditorModal} from '../Modals/GoalEditorModal';
 import {IsTopLayerContext} from '../Modals/LayerFrame';
 import {MonthReviewModal} from '../Modals/MonthReviewModal';
@@ -33,7 +33,7 @@ const LayerModal = memo(function ModalOfKind({
     case 'goalEditor':
       return <GoalEditorModal goal={layer.goal} />;
     case 'calendar':
-      return <CalendarModal value={layer.value} onChoose={layer.onChoose} />;
+      return <DueDateModal value={layer.value} onChoose={layer.onChoose} />;
     case 'question':
       return <QuestionModal question={layer.question} />;
   }

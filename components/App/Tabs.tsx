@@ -25,9 +25,10 @@ export function Tabs(): ReactNode {
   const tab = usePlannerState(state => state.tab);
   // The footer answers in the next frame, and the screen follows.
   const shownTab = useTrailingValue(tab);
-  const goal = usePlannerState(state =>
-    findGoal(state.records, state.openGoalId),
+  const shownGoalId = useTrailingValue(
+    usePlannerState(state => state.openGoalId),
   );
+  const goal = usePlannerState(state => findGoal(state.records, shownGoalId));
   const isCovered = usePlannerState(state => state.layers.length > 0);
   const celebration = usePlannerState(state => state.celebration);
   useBack(

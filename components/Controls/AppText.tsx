@@ -22,7 +22,7 @@ export function AppText({
 }: AppTextProps): ReactNode {
   return (
     <Text
-      {...surface.textProps(children)}
+      {...surface.textProps(children, TYPE[variant])}
       {...props}
       style={[styleOf(variant, colour), centred && styles.centred, style]}
     />
@@ -34,12 +34,10 @@ const textStyles: Record<string, TextStyle> = {};
 
 /** Each combination is compiled once, when it is first drawn. */
 function styleOf(variant: Variant, colour: Colour): TextStyle {
-  const {size, weight} = TYPE[variant];
   return (textStyles[`${variant} ${colour}`] ??= StyleSheet.create({
     text: {
-      ...surface.textStyle(size),
+      ...surface.textStyle(TYPE[variant]),
       flexShrink: 1,
-      fontWeight: weight,
       color: COLOURS[colour],
     },
   }).text);

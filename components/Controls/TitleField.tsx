@@ -54,7 +54,7 @@ export function TitleField({
           onChangeText={onChange}
           onSubmitEditing={onSubmit}
           $refused={problem !== undefined}
-          style={surface.textStyle(TYPE.body.size)}
+          style={surface.textStyle(TYPE.body)}
         />
         {children}
       </Row>

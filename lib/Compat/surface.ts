@@ -6,14 +6,15 @@ import {
   type View,
   type ViewProps,
 } from 'react-native';
+import type {Face} from '../../styles/theme';
 import type {Language} from '../../types/records';
 
 /** What drawing and accessibility need that differs between a phone and a browser. */
 export interface Surface {
   useNativeDriver: boolean;
   /** A size that follows the user's text size, with Korean wrapping between words. */
-  textStyle(size: number): TextStyle;
-  textProps(text: string): TextProps;
+  textStyle(face: Face): TextStyle;
+  textProps(text: string, face: Face): TextProps;
   /** Puts a view out of reach while a layer lies over it. */
   coveredProps(covered: boolean): ViewProps;
   moveFocusTo(view: View): void;
@@ -24,22 +25,27 @@ export interface Surface {
 
 const WORD_JOINER = '\u2060';
 
+function wrappedBetweenWords(text: string): TextProps {
+  if (Platform.OS === 'ios') {
+    return {children: text, lineBreakStrategyIOS: 'hangul-word'};
+  }
+  // Android breaks between any two syllables unless they are joined.
+  const joined = text.replace(
+    /[가-힣\d](?=[가-힣])|[가-힣](?=\d)/g,
+    `$&${WORD_JOINER}`,
+  );
+  return joined === text
+    ? {children: text}
+    : {children: joined, 'aria-label': text};
+}
+
 export const surface: Surface = {
   useNativeDriver: true,
-  textStyle: fontSize => ({fontSize}),
-  textProps(text) {
-    if (Platform.OS === 'ios') {
-      return {children: text, lineBreakStrategyIOS: 'hangul-word'};
-    }
-    // Android breaks between any two syllables unless they are joined.
-    const joined = text.replace(
-      /[가-힣\d](?=[가-힣])|[가-힣](?=\d)/g,
-      `$&${WORD_JOINER}`,
-    );
-    return joined === text
-      ? {children: text}
-      : {children: joined, 'aria-label': text};
-  },
+  textStyle: ({size, weight}) => ({fontSize: size, fontWeight: weight}),
+  textProps: (text, {maxScale}) => ({
+    ...wrappedBetweenWords(text),
+    maxFontSizeMultiplier: maxScale,
+  }),
   coveredProps: covered => ({'aria-hidden': covered}),
   moveFocusTo: view => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
   announce(text) {

@@ -5,12 +5,15 @@ const DEFAULT_REM_PX = 16;
 
 export const surface: Surface = {
   useNativeDriver: false,
-  textStyle: size =>
-    ({
-      fontSize: `${size / DEFAULT_REM_PX}rem`,
+  textStyle({size, weight, maxScale}) {
+    const scaled = `${size / DEFAULT_REM_PX}rem`;
+    return {
+      fontSize: maxScale ? `min(${scaled}, ${size * maxScale}px)` : scaled,
+      fontWeight: weight,
       wordBreak: 'keep-all',
       overflowWrap: 'anywhere',
-    } as unknown as TextStyle),
+    } as unknown as TextStyle;
+  },
   textProps: text => ({children: text}),
   coveredProps: covered =>
     ({inert: covered, 'aria-hidden': covered} as ViewProps),

@@ -58,7 +58,12 @@ for (const [language, locale] of [
     [320, 568, 200],
   ]) {
     test.describe(() => {
-      test.use({locale, viewport: {width, height}});
+      // The narrow screens also show Settings' permission notices.
+      test.use({
+        locale,
+        viewport: {width, height},
+        permissions: width > 320 ? ['notifications'] : [],
+      });
       test(`every screen is accessible in ${language} at ${width} px and ${textPercent}% text`, async ({
         page,
       }, testInfo) => {
@@ -133,6 +138,7 @@ test('the keyboard alone can plan, and never reaches what a layer covers', async
     records({tasks: [task('A'), task('B')]}),
   );
   await button(page, 'Plan tomorrow').press('Enter');
+  await settled(page);
   const visited: (string | null | undefined)[] = [];
   for (let step = 0; step < 6; step++) {
     await page.keyboard.press('Tab');

@@ -61,8 +61,14 @@ export async function jumpTo(page: Page, wall: string) {
 export const button = (page: Page, name: string) =>
   page.getByRole('button', {name, exact: true});
 
-export const settled = (page: Page) =>
-  expect(page.getByTestId('tap-shield')).toHaveCount(0);
+/** Waits for content that follows a frame behind, and for the guard against double taps to lift. */
+export async function settled(page: Page) {
+  await page.evaluate(async () => {
+    await new Promise(requestAnimationFrame);
+    await new Promise(requestAnimationFrame);
+  });
+  await expect(page.getByTestId('tap-shield')).toHaveCount(0);
+}
 
 /** Drags a real touch from the middle of `target`. */
 export async function drag(

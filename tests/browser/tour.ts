@@ -62,6 +62,9 @@ export async function tour(
 
   await jumpTo(page, '2027-02-01 09:00');
   await page.getByRole('switch').last().click();
+  await page
+    .getByRole('heading', {name: words.review.title})
+    .scrollIntoViewIfNeeded();
   await look('review');
   await press(words.review.begin);
   await look('today-empty');

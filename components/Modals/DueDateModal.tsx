@@ -12,15 +12,12 @@ const DayCalendar = lazy(async () => ({
   default: (await import('../Controls/DayCalendar')).DayCalendar,
 }));
 
-interface CalendarModalProps {
+interface DueDateModalProps {
   value: Day | null;
   onChoose(day: Day): void;
 }
 
-export function CalendarModal({
-  value,
-  onChoose,
-}: CalendarModalProps): ReactNode {
+export function DueDateModal({value, onChoose}: DueDateModalProps): ReactNode {
   const {navigation} = usePlanner();
   const {t} = useWording();
   const close = (): void => navigation.close('calendar');
