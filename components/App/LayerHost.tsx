@@ -1,5 +1,5 @@
 import {memo, type ReactNode} from 'react';
-import {usePlannerState} from '../../lib/Hooks/usePlanner';
+import {usePlannerState, useSetting} from '../../lib/Hooks/usePlanner';
 import type {Layer} from '../../types/navigation';
 import {AddTaskModal} from '../Modals/AddTaskModal';
 import {DueDateModal} from '../Modals/DueDateModal';
@@ -42,7 +42,7 @@ const LayerModal = memo(function ModalOfKind({
 export function LayerHost(): ReactNode {
   const layers = usePlannerState(state => state.layers);
   const adInFlight = usePlannerState(state => state.adInFlight);
-  const onboarded = usePlannerState(state => state.records.settings.onboarded);
+  const onboarded = useSetting('onboarded');
   return (
     <>
       {!adInFlight &&

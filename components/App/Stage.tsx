@@ -1,6 +1,10 @@
 import type {ReactNode} from 'react';
 import {ActivityIndicator} from 'react-native';
-import {usePlanner, usePlannerState} from '../../lib/Hooks/usePlanner';
+import {
+  usePlanner,
+  usePlannerState,
+  useSetting,
+} from '../../lib/Hooks/usePlanner';
 import {useWording} from '../../lib/Hooks/useWording';
 import {layout} from '../../styles/layout';
 import {COLOURS} from '../../styles/theme';
@@ -14,7 +18,7 @@ export function Stage(): ReactNode {
   const {lifecycle} = usePlanner();
   const {t} = useWording();
   const phase = usePlannerState(state => state.phase);
-  const onboarded = usePlannerState(state => state.records.settings.onboarded);
+  const onboarded = useSetting('onboarded');
 
   if (phase === 'loading') {
     return (

@@ -1,6 +1,10 @@
 import type {ReactNode} from 'react';
 import {TimeField} from '../../lib/Compat/TimeField';
-import {usePlanner, usePlannerState} from '../../lib/Hooks/usePlanner';
+import {
+  usePlanner,
+  usePlannerState,
+  useSetting,
+} from '../../lib/Hooks/usePlanner';
 import {useWording} from '../../lib/Hooks/useWording';
 import {Card, WrapRow} from '../../styles/layout';
 import {REMINDER_KINDS} from '../../types/reminders';
@@ -12,9 +16,7 @@ import {ReminderSetting} from './ReminderSetting';
 export function ReminderCard(): ReactNode {
   const {settings, reminders} = usePlanner();
   const {t, dates, language, uses24Hours} = useWording();
-  const eveningTime = usePlannerState(
-    state => state.records.settings.eveningTime,
-  );
+  const eveningTime = useSetting('eveningTime');
   const report = usePlannerState(state => state.reminderReport);
   const mayBeLate =
     !report.exact && REMINDER_KINDS.some(kind => report[kind] === 'scheduled');

@@ -1,7 +1,11 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {wallClockAt} from '../../lib/Helpers/wallClockHelper';
-import {usePlanner, usePlannerState} from '../../lib/Hooks/usePlanner';
+import {
+  usePlanner,
+  usePlannerState,
+  useSetting,
+} from '../../lib/Hooks/usePlanner';
 import {useWording} from '../../lib/Hooks/useWording';
 import {TOGGLE_OF, wantedReminders} from '../../lib/Rules/reminderRules';
 import type {ReminderKind} from '../../types/reminders';
@@ -17,12 +21,8 @@ interface ReminderSettingProps {
 export function ReminderSetting({kind}: ReminderSettingProps): ReactNode {
   const {settings, reminders} = usePlanner();
   const {t, dates} = useWording();
-  const isOn = usePlannerState(
-    state => state.records.settings[TOGGLE_OF[kind]],
-  );
-  const eveningTime = usePlannerState(
-    state => state.records.settings.eveningTime,
-  );
+  const isOn = useSetting(TOGGLE_OF[kind]);
+  const eveningTime = useSetting('eveningTime');
   const outcome = usePlannerState(state => state.reminderReport[kind]);
   const moment = usePlannerState(state => state.moment);
 

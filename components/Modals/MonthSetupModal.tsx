@@ -2,7 +2,11 @@ import {useState, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {monthOf} from '../../lib/Helpers/localDayHelper';
 import {useGoalDrafts} from '../../lib/Hooks/useGoalDrafts';
-import {usePlanner, usePlannerState} from '../../lib/Hooks/usePlanner';
+import {
+  usePlanner,
+  usePlannerState,
+  useSetting,
+} from '../../lib/Hooks/usePlanner';
 import {useWording} from '../../lib/Hooks/useWording';
 import {AppText} from '../Controls/AppText';
 import {Button} from '../Controls/Button';
@@ -15,9 +19,7 @@ export function MonthSetupModal(): ReactNode {
   const {months} = usePlanner();
   const {t, dates} = useWording();
   const monthId = usePlannerState(state => monthOf(state.moment.today));
-  const eveningTime = usePlannerState(
-    state => state.records.settings.eveningTime,
-  );
+  const eveningTime = useSetting('eveningTime');
   const {drafts, validated, isRefused, change, validate} = useGoalDrafts();
   const [withReminders, setWithReminders] = useState(true);
 

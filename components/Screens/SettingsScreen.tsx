@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {ScrollView, View} from 'react-native';
-import {usePlanner, usePlannerState} from '../../lib/Hooks/usePlanner';
+import {usePlanner, useSetting} from '../../lib/Hooks/usePlanner';
 import {useWording} from '../../lib/Hooks/useWording';
 import {Card, layout} from '../../styles/layout';
 import {DAILY_COUNTS, LANGUAGE_CHOICES} from '../../types/records';
@@ -13,9 +13,10 @@ import {SwitchRow} from '../Controls/SwitchRow';
 export function SettingsScreen(): ReactNode {
   const {settings, navigation} = usePlanner();
   const {t} = useWording();
-  const {dailyCount, sound, vibration, language} = usePlannerState(
-    state => state.records.settings,
-  );
+  const dailyCount = useSetting('dailyCount');
+  const sound = useSetting('sound');
+  const vibration = useSetting('vibration');
+  const language = useSetting('language');
 
   const askToDelete = (): void =>
     navigation.ask({

@@ -1,5 +1,6 @@
 import {createContext, useContext} from 'react';
 import {useStore} from 'zustand/react';
+import type {Settings} from '../../types/records';
 import type {PlannerState} from '../../types/state';
 import type {Planner} from '../Services/plannerService';
 
@@ -15,4 +16,10 @@ export function usePlanner(): Planner {
 
 export function usePlannerState<T>(select: (state: PlannerState) => T): T {
   return useStore(usePlanner().state, select);
+}
+
+export function useSetting<Key extends keyof Settings>(
+  key: Key,
+): Settings[Key] {
+  return usePlannerState(state => state.records.settings[key]);
 }
