@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {FlatList} from 'react-native';
+import {FlatList, type ListRenderItem} from 'react-native';
 import {layout} from '../../styles/layout';
 import type {Task} from '../../types/records';
 import {AppText} from './AppText';
@@ -13,6 +13,11 @@ interface TaskListProps {
   firstRows: number;
 }
 
+// Without it FlatList wraps renderItem anew each time, and so redraws every cell. Its types omit it.
+const STABLE_ROWS = {strictMode: true};
+
+const renderTask: ListRenderItem<Task> = ({item}) => <TaskRow task={item} />;
+
 /** A screen that ends in a list of tasks, which may be thousands long. */
 export function TaskList({
   tasks,
@@ -23,9 +28,10 @@ export function TaskList({
   return (
     <FlatList
       data={tasks}
-      renderItem={({item}) => <TaskRow task={item} />}
+      renderItem={renderTask}
+      {...STABLE_ROWS}
       initialNumToRender={firstRows}
-      windowSize={5}
+      windowSize={3}
       ListHeaderComponent={header}
       ListEmptyComponent={<AppText colour="muted">{emptyText}</AppText>}
       contentContainerStyle={layout.list}
