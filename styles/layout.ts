@@ -22,7 +22,8 @@ export const WrapRow = styled.View<{$spread?: boolean}>`
   flex-wrap: wrap;
   align-items: center;
   justify-content: ${({$spread}) => ($spread ? 'space-between' : 'flex-start')};
-  gap: 4px 8px;
+  row-gap: 4px;
+  column-gap: 8px;
 `;
 
 export const Card = styled.View`

@@ -14,7 +14,7 @@ export function PlanCounter({count, target}: PlanCounterProps): ReactNode {
   const spoken = t('plan.counterLabel', {count, target});
   useAnnouncement(spoken);
   return (
-    <WrapRow accessible role="status" aria-live="polite" aria-label={spoken}>
+    <WrapRow accessible role="status" aria-label={spoken}>
       <AppText variant="strong">{t('plan.counter', {count, target})}</AppText>
       {count > 0 && count !== target && (
         <AppText variant="small" colour="warning">

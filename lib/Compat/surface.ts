@@ -18,7 +18,7 @@ export interface Surface {
   /** Puts a view out of reach while a layer lies over it. */
   coveredProps(covered: boolean): ViewProps;
   moveFocusTo(view: View): void;
-  /** Speaks a change that `aria-live` leaves unspoken. */
+  /** Speaks a change. A browser does this by itself for live regions. */
   announce(text: string): void;
   declareLanguage?(language: Language, title: string): void;
 }
@@ -48,9 +48,5 @@ export const surface: Surface = {
   }),
   coveredProps: covered => ({'aria-hidden': covered}),
   moveFocusTo: view => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
-  announce(text) {
-    if (Platform.OS === 'ios') {
-      AccessibilityInfo.announceForAccessibility(text);
-    }
-  },
+  announce: text => AccessibilityInfo.announceForAccessibility(text),
 };

@@ -25,7 +25,6 @@ export const surface: Surface = {
       element.focus({preventScroll: true});
     }
   },
-  // Browsers honour `aria-live`.
   announce: () => undefined,
   declareLanguage(language, title) {
     document.documentElement.lang = language;

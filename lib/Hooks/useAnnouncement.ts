@@ -1,7 +1,7 @@
 import {useEffect} from 'react';
 import {surface} from '../Compat/surface';
 
-/** Pair with `aria-live`, which iOS ignores. */
+/** For phones. Pair it with `aria-live` or a live role for the browser. */
 export function useAnnouncement(text: string): void {
   useEffect(() => surface.announce(text), [text]);
 }

@@ -5,7 +5,7 @@ import {
   screen,
   within,
 } from '@testing-library/react-native';
-import {BackHandler} from 'react-native';
+import {BackHandler, StyleSheet} from 'react-native';
 import {State} from 'react-native-gesture-handler';
 import {
   fireGestureHandler,
@@ -18,6 +18,15 @@ import {World, type WorldOptions} from '../support/world';
 let current: World;
 let backListeners: (() => boolean | null | undefined)[] = [];
 
+/** CSS that styled-components could not translate works in a browser, and is lost on a phone. */
+function untranslatedStyles() {
+  return screen.UNSAFE_root.findAll(node => typeof node.type === 'string')
+    .flatMap(node => Object.entries(StyleSheet.flatten(node.props.style) ?? {}))
+    .filter(
+      ([, value]) => typeof value === 'string' && /\d(px|r?em)\b/.test(value),
+    );
+}
+
 /** Runs `action`, then lets animations end and the app save and schedule. */
 export async function step(action: () => unknown = () => {}) {
   await act(async () => {
@@ -26,6 +35,7 @@ export async function step(action: () => unknown = () => {}) {
   await act(() => current.host.idle());
   act(() => jest.advanceTimersByTime(500));
   await act(() => current.host.idle());
+  expect(untranslatedStyles()).toEqual([]);
 }
 
 /** Starts a new process over the world's store, with the real screens. */
