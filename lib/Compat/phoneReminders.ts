@@ -33,7 +33,10 @@ function permissionOf({authorizationStatus}: NotificationSettings): Permission {
 export function createPhoneReminders(kit: Kit, clock: Clock): ReminderPorts {
   const isAndroid = Platform.OS === 'android';
   const {onOpen, onWake} = listenForReminderEvents(kit, clock);
-  const channelNames = new Map<ReminderKind, string>();
+  const channels = new Map<
+    ReminderKind,
+    {name: string; created: Promise<unknown>}
+  >();
   let wording: ReminderWording;
 
   const permissionStatus = async (): Promise<Permission> =>
@@ -42,22 +45,32 @@ export function createPhoneReminders(kit: Kit, clock: Clock): ReminderPorts {
     (await kit.getNotificationSettings()).android.alarm !==
     AndroidNotificationSetting.DISABLED;
 
+  /** The twelve month ends are scheduled together, and share one call. A failed one is made again. */
+  async function ensureChannel(
+    kind: ReminderKind,
+    name: string,
+  ): Promise<void> {
+    if (channels.get(kind)?.name !== name) {
+      // A channel created without a sound can never be given one.
+      const created = kit.createChannel({
+        id: kind,
+        name,
+        importance: AndroidImportance.HIGH,
+        sound: 'default',
+      });
+      channels.set(kind, {name, created});
+      created.catch(() => channels.delete(kind));
+    }
+    await channels.get(kind)?.created;
+  }
+
   /** Also makes sure that the notification's channel exists, named in the same language. */
   async function prepare({
     id,
     kind,
   }: Pick<Reminder, 'id' | 'kind'>): Promise<Notification> {
     const {name, title, body} = wording[kind];
-    if (channelNames.get(kind) !== name) {
-      // A channel created without a sound can never be given one.
-      await kit.createChannel({
-        id: kind,
-        name,
-        importance: AndroidImportance.HIGH,
-        sound: 'default',
-      });
-      channelNames.set(kind, name);
-    }
+    await ensureChannel(kind, name);
     return {
       id,
       title,

@@ -64,6 +64,20 @@ describe.each<Os>(['android', 'ios'])('%s', os => {
 });
 
 describe('android', () => {
+  test('each channel is created once, and again only if that failed', async () => {
+    const phone = new Phone('android');
+    let creations = 0;
+    phone.rejects = call => call === 'createChannel' && ++creations === 2;
+    await phone.open();
+    expect([creations, phone.state.reminderReport.monthEnd]).toEqual([
+      2,
+      'failed',
+    ]);
+    await phone.leave();
+    await phone.open();
+    expect([creations, phone.alarms.upcoming().length]).toEqual([3, 13]);
+  });
+
   test('with the app closed, a change of system language renames the channels and rewords the reminders', async () => {
     const phone = await new Phone('android').open();
     phone.kill();
