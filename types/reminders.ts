@@ -11,6 +11,8 @@ export interface Reminder {
   repeat: 'daily' | 'none';
 }
 
+export type TapListener = (tap: {kind: ReminderKind}) => void;
+
 export interface Reminders {
   permissionStatus(): Promise<Permission>;
   requestPermission(): Promise<Permission>;
@@ -18,7 +20,7 @@ export interface Reminders {
   schedule(reminder: Reminder): Promise<void>;
   cancel(id: string): Promise<void>;
   cancelAll(): Promise<void>;
-  onOpen(listener: (tap: {kind: ReminderKind}) => void): void;
+  onOpen(listener: TapListener): void;
 }
 
 export type ReminderWording = Record<
@@ -31,6 +33,8 @@ export type WakeCause =
   | {type: 'delivered'; kind: ReminderKind}
   | {type: 'accessChanged'}
   | {type: 'deviceChanged'};
+
+export type WakeListener = (cause: WakeCause) => Promise<void>;
 
 export interface ReminderAccess {
   exact: boolean;
@@ -53,7 +57,7 @@ export interface ReminderSystem {
   /** With a kind, opens that reminder's own channel. */
   openNotificationSettings(kind?: ReminderKind): Promise<void>;
   openAlarmSettings(): Promise<void>;
-  onWake(listener: (cause: WakeCause) => Promise<void>): void;
+  onWake(listener: WakeListener): void;
 }
 
 export interface ReminderPorts {

@@ -7,7 +7,7 @@ import {
   type Evidence,
   type Picked,
 } from '../../lib/Rules/reasonRules';
-import {WrapRow} from '../../styles/layout';
+import {layout, Stack, WrapRow} from '../../styles/layout';
 import {AppText} from './AppText';
 import {GoalDot} from './GoalDot';
 import {Tag, type TagProps} from './Tag';
@@ -33,7 +33,7 @@ export function PickSummary({picked}: PickSummaryProps): ReactNode {
   const {label, days} = evidenceFor(picked, moment);
   const {task, goal} = picked;
   return (
-    <Lines>
+    <Stack $gap={4} style={layout.fill}>
       <TaskTitle task={task} />
       <WrapRow>
         <Tag
@@ -47,14 +47,9 @@ export function PickSummary({picked}: PickSummaryProps): ReactNode {
           </AppText>
         </GoalChip>
       </WrapRow>
-    </Lines>
+    </Stack>
   );
 }
-
-const Lines = styled.View`
-  flex: 1;
-  gap: 4px;
-`;
 
 const GoalChip = styled.View`
   flex-direction: row;

@@ -10,6 +10,8 @@ import {
   type ReminderKind,
   type Reminders,
   type ReminderSystem,
+  type TapListener,
+  type WakeListener,
 } from '../../types/reminders';
 import type {Clock} from '../../types/time';
 import {host} from './host';
@@ -33,8 +35,8 @@ export function listenForReminderEvents(
   clock: Clock,
 ): Pick<Reminders, 'onOpen'> & Pick<ReminderSystem, 'onWake'> {
   const isAndroid = Platform.OS === 'android';
-  let open: Parameters<Reminders['onOpen']>[0] | undefined;
-  let wake: Parameters<ReminderSystem['onWake']>[0] | undefined;
+  let open: TapListener | undefined;
+  let wake: WakeListener | undefined;
   let lastTap: {kind: ReminderKind; at: number} | undefined;
 
   function tapped(kind: ReminderKind | undefined): void {

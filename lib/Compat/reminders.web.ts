@@ -2,9 +2,9 @@ import type {
   Permission,
   Reminder,
   ReminderPorts,
-  Reminders,
-  ReminderSystem,
   ReminderWording,
+  TapListener,
+  WakeListener,
 } from '../../types/reminders';
 import type {Clock} from '../../types/time';
 import {DAY_MS, MINUTE_MS} from '../Helpers/wallClockHelper';
@@ -27,8 +27,8 @@ function permission(): Permission {
 export function connectReminders(clock: Clock): ReminderPorts {
   const pending = new Map<string, Reminder>();
   let wording: ReminderWording;
-  let open: Parameters<Reminders['onOpen']>[0] | undefined;
-  let wake: Parameters<ReminderSystem['onWake']>[0] | undefined;
+  let open: TapListener | undefined;
+  let wake: WakeListener | undefined;
   let cancelTimer: (() => void) | undefined;
 
   const due = (): Reminder[] =>

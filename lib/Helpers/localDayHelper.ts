@@ -1,14 +1,14 @@
-import type {Day, MonthId} from '../../types/time';
-import {DAY_MS} from './wallClockHelper';
+import type {Day, Instant, MonthId, Zone} from '../../types/time';
+import {DAY_MS, instantAt} from './wallClockHelper';
 
 // A day has no zone, so it is counted as a UTC midnight, where every day is 24 hours long.
 
-function dayAt(utcMidnight: number): Day {
-  return new Date(utcMidnight).toISOString().slice(0, 10);
+export function utcDayAt(instant: Instant): Day {
+  return new Date(instant).toISOString().slice(0, 10);
 }
 
 export function shiftDay(day: Day, days: number): Day {
-  return dayAt(Date.parse(day) + days * DAY_MS);
+  return utcDayAt(Date.parse(day) + days * DAY_MS);
 }
 
 export function daysBetween(from: Day, to: Day): number {
@@ -23,11 +23,15 @@ export function firstDayOf(month: MonthId): Day {
   return `${month}-01`;
 }
 
+export function startOfMonthIn(month: MonthId, zone: Zone): Instant {
+  return instantAt(firstDayOf(month), '00:00', zone);
+}
+
 export function lastDayOf(month: MonthId): Day {
   return shiftDay(firstDayOf(shiftMonth(month, 1)), -1);
 }
 
 export function shiftMonth(month: MonthId, months: number): MonthId {
   const first = new Date(firstDayOf(month));
-  return monthOf(dayAt(first.setUTCMonth(first.getUTCMonth() + months)));
+  return monthOf(utcDayAt(first.setUTCMonth(first.getUTCMonth() + months)));
 }

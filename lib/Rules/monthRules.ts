@@ -1,8 +1,8 @@
 import type {Goal, Month, Records, Task} from '../../types/records';
 import type {Moment, RuleContext} from '../../types/time';
 import {append, patchRecord} from '../Helpers/listHelper';
-import {firstDayOf, monthOf} from '../Helpers/localDayHelper';
-import {DAY_MS, instantAt} from '../Helpers/wallClockHelper';
+import {monthOf, startOfMonthIn, utcDayAt} from '../Helpers/localDayHelper';
+import {DAY_MS} from '../Helpers/wallClockHelper';
 import {
   activeGoals,
   activeMonth,
@@ -43,10 +43,10 @@ export function looseTasksOf(
   // A month begun early starts the evening before its first day.
   const start = Math.min(
     Date.parse(month.startedAt),
-    instantAt(firstDayOf(month.id), '00:00', moment),
+    startOfMonthIn(month.id, moment),
   );
   // Comparing text first spares parsing years of instants. A day's margin covers any offset.
-  const earliestDay = new Date(start - DAY_MS).toISOString().slice(0, 10);
+  const earliestDay = utcDayAt(start - DAY_MS);
   return records.tasks.filter(
     ({goalId, doneAt}) =>
       goalId === null &&

@@ -1,15 +1,11 @@
 import type {DayPlan, PlanItem, Reason, Records} from '../../types/records';
 import type {Day, Moment, RuleContext} from '../../types/time';
-import {
-  append,
-  findRecent,
-  patchRecord,
-  removeWhere,
-} from '../Helpers/listHelper';
+import {append, patchRecord, removeWhere} from '../Helpers/listHelper';
 import {shiftDay} from '../Helpers/localDayHelper';
 import {candidateTest, isReviewDue} from './activeMonthRules';
 import {
   confirmedRowsOf,
+  isConfirmed,
   itemsOf,
   planOf,
   rowsOf,
@@ -17,6 +13,7 @@ import {
   type ListRow,
 } from './dayListRules';
 import {rankCandidates, type Candidate} from './pickerRules';
+import {findTask} from './taskRules';
 
 export function isEvening(records: Records, moment: Moment): boolean {
   return moment.time >= records.settings.eveningTime;
@@ -131,7 +128,7 @@ export function addToPlan(
   taskId: string,
   context: RuleContext,
 ): Records {
-  const task = findRecent(records.tasks, ({id}) => id === taskId);
+  const task = findTask(records, taskId);
   const items = itemsOf(records, day);
   if (
     !task ||
@@ -205,7 +202,7 @@ export function viewPlan(records: Records, day: Day, moment: Moment): PlanView {
     others: rankCandidates(records, day, moment).filter(
       ({task}) => !listed.has(task),
     ),
-    confirmed: planOf(records, day)?.state === 'confirmed',
+    confirmed: isConfirmed(records, day),
     target: records.settings.dailyCount,
   };
 }

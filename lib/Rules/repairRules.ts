@@ -1,7 +1,6 @@
 import type {Month, Records, Task} from '../../types/records';
 import type {Moment} from '../../types/time';
-import {firstDayOf, monthOf} from '../Helpers/localDayHelper';
-import {instantAt} from '../Helpers/wallClockHelper';
+import {monthOf, startOfMonthIn} from '../Helpers/localDayHelper';
 import {newMonth} from './activeMonthRules';
 
 /** Every goal's month exists, and exactly one month is active. */
@@ -22,10 +21,7 @@ function repairedMonths(
   const inOrder = ids.size > 0 ? [...ids].sort() : [monthOf(moment.today)];
   return inOrder.map(id => ({
     ...(months.find(month => month.id === id) ??
-      newMonth(
-        id,
-        new Date(instantAt(firstDayOf(id), '00:00', moment)).toISOString(),
-      )),
+      newMonth(id, new Date(startOfMonthIn(id, moment)).toISOString())),
     status: id === inOrder.at(-1) ? 'active' : 'closed',
   }));
 }

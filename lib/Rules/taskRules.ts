@@ -31,6 +31,10 @@ export function newTask(fields: TaskFields, {newId, stamp}: RuleContext): Task {
   };
 }
 
+export function findTask(records: Records, taskId: string): Task | undefined {
+  return findRecent(records.tasks, task => task.id === taskId);
+}
+
 export function addTasks(
   records: Records,
   tasks: readonly Task[],
@@ -49,7 +53,7 @@ export function editTask(
   fields: TaskFields,
   {stamp}: Moment,
 ): Records {
-  const task = findRecent(records.tasks, ({id}) => id === taskId);
+  const task = findTask(records, taskId);
   if (!task) {
     return records;
   }

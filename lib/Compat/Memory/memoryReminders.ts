@@ -6,6 +6,7 @@ import type {
   Reminders,
   ReminderSystem,
   ReminderWording,
+  TapListener,
 } from '../../../types/reminders';
 
 export interface MemoryReminders extends Reminders {
@@ -18,7 +19,7 @@ export interface MemoryReminders extends Reminders {
 }
 
 export function createMemoryReminders(): MemoryReminders {
-  let open: Parameters<Reminders['onOpen']>[0] | undefined;
+  let open: TapListener | undefined;
   const reminders: MemoryReminders = {
     scheduled: [],
     permission: 'undetermined',
