@@ -1,5 +1,6 @@
 import {activeGoals} from '../../lib/Rules/activeMonthRules';
 import {viewGoals, viewReview, viewToday} from '../../lib/Rules/screenRules';
+import {plainTask} from '../../lib/Rules/taskRules';
 import {doneTask, goal, records, seoul, task} from '../support/builders';
 import {launch, type World} from '../support/world';
 
@@ -72,6 +73,18 @@ test('M1: a task unchecked after its goal was carried follows to the copy', asyn
   await world.toggle('g1', '2027-01-31');
   expect(homes(world).g1).toBe('G 2027-02');
   expect(world.records.goals[0].reachedAt).toBeNull();
+});
+
+test('M1: a carried goal, left with only done tasks, is not reached when one of them changes', async () => {
+  const world = await launch(january(), {at: '2027-02-01 08:00'});
+  await begin(world, ['G']);
+  await world.do(({goals}) =>
+    goals.saveTask(plainTask('Renamed', 'G'), 'g done'),
+  );
+  expect([
+    world.task('Renamed').status,
+    world.records.goals[0].reachedAt,
+  ]).toEqual(['done', null]);
 });
 
 test('M2: tasks left behind leave the picker and any proposal, but can be checked on a confirmed list', async () => {
